@@ -1,0 +1,57 @@
+import { defineRoute } from '../../http/route.ts';
+import {
+  credentialsSchema,
+  refreshRequestSchema,
+  registrationSchema,
+  sessionSchema,
+} from './auth.schemas.ts';
+import { registerUser, signInUser } from './auth.service.ts';
+import { endSession, refreshSession } from './sessions.service.ts';
+
+const tags = ['Auth'];
+
+export const authRoutes = [
+  defineRoute({
+    operationId: 'registerUser',
+    summary: 'Create an account and sign in',
+    tags,
+    method: 'post',
+    path: '/auth/register',
+    access: 'public',
+    body: registrationSchema,
+    response: sessionSchema,
+    status: 201,
+    handle: ({ body, request }, context) => registerUser(context, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'signIn',
+    summary: 'Sign in with an email and a password',
+    tags,
+    method: 'post',
+    path: '/auth/login',
+    access: 'public',
+    body: credentialsSchema,
+    response: sessionSchema,
+    handle: ({ body, request }, context) => signInUser(context, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'refreshSession',
+    summary: 'Exchange a refresh token for new tokens',
+    tags,
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    body: refreshRequestSchema,
+    response: sessionSchema,
+    handle: ({ body }, context) => refreshSession(context, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'signOut',
+    summary: 'End the current session and close its sockets',
+    tags,
+    method: 'post',
+    path: '/auth/logout',
+    access: 'account',
+    handle: ({ sessionId }, context) => endSession(context, sessionId),
+  }),
+];

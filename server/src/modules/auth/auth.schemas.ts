@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { LIMITS } from '../../limits.ts';
+import { meSchema } from '../me/me.schemas.ts';
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const passwordSchema = z
+  .string()
+  .min(LIMITS.passwordMinLength)
+  .max(LIMITS.passwordMaxLength);
+
+export const registrationSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(LIMITS.passwordMaxLength),
+});
+export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const sessionSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string(), user: meSchema })
+  .meta({ id: 'Session' });
+
+export type Credentials = z.output<typeof credentialsSchema>;
+export type Session = z.output<typeof sessionSchema>;

@@ -1,0 +1,88 @@
+import { pageQuerySchema } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import {
+  checkInUser,
+  checkOutUser,
+  listAttendees,
+  saveRsvp,
+  withdrawRsvp,
+} from './attendance.service.ts';
+import {
+  attendeePageSchema,
+  checkInInputSchema,
+  meetParamsSchema,
+  meetSchema,
+  rsvpInputSchema,
+} from './meets.schemas.ts';
+
+const tags = ['Meets'];
+
+export const attendanceRoutes = [
+  defineRoute({
+    operationId: 'saveRsvp',
+    summary: 'RSVP to a meet, optionally with a car',
+    tags,
+    method: 'put',
+    path: '/meets/{meetId}/rsvp',
+    params: meetParamsSchema,
+    body: rsvpInputSchema,
+    response: meetSchema,
+    handle: ({ userId, params, body }, context) => saveRsvp(context, userId, params.meetId, body),
+  }),
+  defineRoute({
+    operationId: 'deleteRsvp',
+    summary: 'Withdraw an RSVP',
+    tags,
+    method: 'delete',
+    path: '/meets/{meetId}/rsvp',
+    params: meetParamsSchema,
+    response: meetSchema,
+    handle: ({ userId, params }, context) => withdrawRsvp(context, userId, params.meetId),
+  }),
+  defineRoute({
+    operationId: 'listRsvps',
+    summary: 'List who is going, newest first',
+    tags,
+    method: 'get',
+    path: '/meets/{meetId}/rsvps',
+    params: meetParamsSchema,
+    query: pageQuerySchema,
+    response: attendeePageSchema,
+    handle: ({ userId, params, query }, context) =>
+      listAttendees(context, userId, { ...params, ...query, source: 'rsvps' }),
+  }),
+  defineRoute({
+    operationId: 'checkIn',
+    summary: 'Check in at a meet; the coordinates are checked and not stored',
+    tags,
+    method: 'post',
+    path: '/meets/{meetId}/check-in',
+    params: meetParamsSchema,
+    body: checkInInputSchema,
+    response: meetSchema,
+    handle: ({ userId, params, body }, context) =>
+      checkInUser(context, userId, params.meetId, body),
+  }),
+  defineRoute({
+    operationId: 'checkOut',
+    summary: 'Check out of a meet',
+    tags,
+    method: 'delete',
+    path: '/meets/{meetId}/check-in',
+    params: meetParamsSchema,
+    response: meetSchema,
+    handle: ({ userId, params }, context) => checkOutUser(context, userId, params.meetId),
+  }),
+  defineRoute({
+    operationId: 'listCheckIns',
+    summary: 'List who is here now, newest first',
+    tags,
+    method: 'get',
+    path: '/meets/{meetId}/check-ins',
+    params: meetParamsSchema,
+    query: pageQuerySchema,
+    response: attendeePageSchema,
+    handle: ({ userId, params, query }, context) =>
+      listAttendees(context, userId, { ...params, ...query, source: 'checkIns' }),
+  }),
+];

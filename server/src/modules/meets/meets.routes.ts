@@ -1,0 +1,59 @@
+import { defineRoute } from '../../http/route.ts';
+import { selectViewportMeets } from './meets.queries.ts';
+import {
+  meetChangesSchema,
+  meetInputSchema,
+  meetParamsSchema,
+  meetSchema,
+  viewportMeetsSchema,
+  viewportQuerySchema,
+} from './meets.schemas.ts';
+import { createMeet, editMeet, getMeet } from './meets.service.ts';
+
+const tags = ['Meets'];
+
+export const meetRoutes = [
+  defineRoute({
+    operationId: 'listMeets',
+    summary: 'List the soonest meets in a viewport that have not ended',
+    tags,
+    method: 'get',
+    path: '/meets',
+    query: viewportQuerySchema,
+    response: viewportMeetsSchema,
+    handle: ({ userId, query }, { db, clock }) =>
+      selectViewportMeets(db, userId, query, clock.now()),
+  }),
+  defineRoute({
+    operationId: 'createMeet',
+    summary: 'Host a meet',
+    tags,
+    method: 'post',
+    path: '/meets',
+    body: meetInputSchema,
+    response: meetSchema,
+    status: 201,
+    handle: ({ userId, body }, context) => createMeet(context, userId, body),
+  }),
+  defineRoute({
+    operationId: 'getMeet',
+    summary: 'Get a meet',
+    tags,
+    method: 'get',
+    path: '/meets/{meetId}',
+    params: meetParamsSchema,
+    response: meetSchema,
+    handle: ({ userId, params }, context) => getMeet(context, userId, params.meetId),
+  }),
+  defineRoute({
+    operationId: 'updateMeet',
+    summary: 'Edit a meet, as its host',
+    tags,
+    method: 'patch',
+    path: '/meets/{meetId}',
+    params: meetParamsSchema,
+    body: meetChangesSchema,
+    response: meetSchema,
+    handle: ({ userId, params, body }, context) => editMeet(context, userId, params.meetId, body),
+  }),
+];
