@@ -1,0 +1,7 @@
+import type { BillingService, SubscriptionOffer } from '../../src/platform/billing';
+
+export class FakeBilling implements BillingService {
+  async getOffer(): Promise<SubscriptionOffer | null> {
+    return { priceLabel: '$4.99', trialDays: 7 };
+  }
+}

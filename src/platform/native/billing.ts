@@ -1,0 +1,5 @@
+import type { BillingService } from '../billing';
+
+export const nativeBilling: BillingService = {
+  getOffer: async () => null,
+};

@@ -1,0 +1,15 @@
+import { Linking, Share } from 'react-native';
+import type { LinkService } from '../device';
+
+export const links: LinkService = {
+  subscribe(listener) {
+    Linking.getInitialURL().then(url => url && listener(url));
+    const subscription = Linking.addEventListener('url', event => listener(event.url));
+    return () => subscription.remove();
+  },
+  openUrl: url => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

@@ -1,0 +1,3 @@
+import type { GarageWrite } from '../garage/garageWrite';
+
+export type OutboxWrite = GarageWrite;

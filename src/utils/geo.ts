@@ -1,0 +1,52 @@
+import { getDistance } from 'geolib';
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/** A center, and the degrees of latitude and longitude that are visible around it. */
+export interface MapRegion extends Coordinates {
+  latDelta: number;
+  lngDelta: number;
+}
+
+export interface Viewport {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+export const WORLD_REGION: MapRegion = { lat: 35, lng: -60, latDelta: 100, lngDelta: 140 };
+export const CITY_SPAN_DEGREES = 0.06;
+export const STREET_SPAN_DEGREES = 0.008;
+
+const DISTANCE_ACCURACY_METERS = 0.01;
+
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  return getDistance(
+    { lat: from.lat, lng: from.lng },
+    { lat: to.lat, lng: to.lng },
+    DISTANCE_ACCURACY_METERS,
+  );
+}
+
+export function createRegion({ lat, lng }: Coordinates, spanDegrees: number): MapRegion {
+  return { lat, lng, latDelta: spanDegrees, lngDelta: spanDegrees };
+}
+
+export function wrapLongitude(lng: number): number {
+  return ((((lng + 180) % 360) + 360) % 360) - 180;
+}
+
+/** `west` is greater than `east` where the region crosses the antimeridian. */
+export function getViewport({ lat, lng, latDelta, lngDelta }: MapRegion): Viewport {
+  const spansWorld = lngDelta >= 360;
+  return {
+    west: spansWorld ? -180 : wrapLongitude(lng - lngDelta / 2),
+    east: spansWorld ? 180 : wrapLongitude(lng + lngDelta / 2),
+    south: Math.max(-90, lat - latDelta / 2),
+    north: Math.min(90, lat + latDelta / 2),
+  };
+}
