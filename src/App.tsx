@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { RuntimeProviders } from './components/RuntimeProviders';
+import { useSessionRuntime } from './hooks/useRuntime';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ServicesContext, useServices, type PlatformServices } from './platform/services';
+
+function SessionRoot() {
+  const services = useServices();
+  const runtime = useSessionRuntime(services);
+  // Held above the runtime, so that a link that arrives while signed out opens after sign-in.
+  const [pendingUrl, setPendingUrl] = useState<string | null>(null);
+
+  useEffect(() => services.links.subscribe(setPendingUrl), [services]);
+
+  return (
+    runtime && (
+      <RuntimeProviders key={runtime.userId} runtime={runtime}>
+        <RootNavigator pendingUrl={pendingUrl} onPendingUrlChange={setPendingUrl} />
+      </RuntimeProviders>
+    )
+  );
+}
+
+export function App({ services }: { services: PlatformServices }) {
+  const { SafeAreaProvider, crashReporter } = services;
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ErrorBoundary crashReporter={crashReporter}>
+              <SessionRoot />
+            </ErrorBoundary>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

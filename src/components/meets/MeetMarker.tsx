@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { useServices } from '../../platform/services';
+import type { MeetType } from '../../services/api/generated/endpoints';
+import { applyOpacity, createThemedStyles, radius, spacing } from '../../theme';
+import { MEET_TYPES } from '../../theme/meetTypes';
+import type { Coordinates } from '../../utils/geo';
+import { formatNumber } from '../../utils/locale';
+import { Icon, Text } from '../ui';
+
+interface MeetMarkerProps {
+  coordinates: Coordinates;
+  type: MeetType;
+  label: string;
+  /** Set for a live meet. */
+  presentCount?: number;
+  onPress?(): void;
+}
+
+export function MeetMarker({ type, presentCount, ...markerProps }: MeetMarkerProps) {
+  const styles = useStyles();
+  const { MapMarker } = useServices().map;
+  const { icon, fill } = MEET_TYPES[type];
+  const isLive = presentCount !== undefined;
+
+  return (
+    <MapMarker
+      {...markerProps}
+      width={isLive ? 124 : 44}
+      height={isLive ? 54 : 48}
+      anchor="bottom"
+      zIndex={isLive ? 2 : 1}
+      contentKey={`${type} ${presentCount}`}
+    >
+      <View style={styles.marker}>
+        <View style={isLive && styles.liveHalo}>
+          <View style={[styles.tip, isLive && styles.liveTip]} />
+          <View style={[styles.bubble, isLive && styles.liveBubble, { backgroundColor: fill }]}>
+            <Icon name={icon} size={17} color="onPrimary" />
+            {isLive && (
+              <Text variant="label" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
+                {presentCount > 0 ? `${formatNumber(presentCount)} here` : 'Live'}
+              </Text>
+            )}
+          </View>
+        </View>
+      </View>
+    </MapMarker>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  marker: { alignItems: 'center' },
+  bubble: {
+    minWidth: 40,
+    height: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+  },
+  liveBubble: { paddingHorizontal: 10 },
+  liveHalo: {
+    padding: 5,
+    borderRadius: radius.round,
+    backgroundColor: applyOpacity(colors.successFill, 0.4),
+  },
+  tip: {
+    position: 'absolute',
+    bottom: -5,
+    alignSelf: 'center',
+    width: 12,
+    height: 12,
+    transform: [{ rotate: '45deg' }],
+    backgroundColor: colors.onPrimary,
+  },
+  liveTip: { bottom: 0 },
+}));

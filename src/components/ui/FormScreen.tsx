@@ -1,0 +1,83 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { spacing } from '../../theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { useDialogs } from './DialogProvider';
+import { ScreenHeader } from './Header';
+import { ActionBar, Screen } from './Screen';
+
+interface FormScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  submitLabel: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Saves, then navigates. If it rejects, the error is shown and the draft is kept. */
+  onSubmit(values: Output): void | Promise<void>;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form that stays above the keyboard, submits once, and asks before discarding edits. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  submitLabel,
+  form,
+  onSubmit,
+  headerActions,
+  children,
+}: FormScreenProps<Values, Output>) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { confirmAction } = useDialogs();
+  const { submitForm, isSubmitting, isSubmittingRef, isDirty, formError } = useFormSubmit(
+    form,
+    onSubmit,
+  );
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const canLeave =
+      isSubmittingRef.current ||
+      (await confirmAction({
+        title: 'Discard changes?',
+        message: "What you entered hasn't been saved.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} backIcon="close" actions={headerActions} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <ActionBar>
+          {formError ? <Banner tone="danger" message={formError} /> : null}
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+        </ActionBar>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+});

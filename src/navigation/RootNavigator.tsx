@@ -1,0 +1,72 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useAppSelector } from '../store/hooks';
+import { useTheme } from '../theme';
+import { getLinkAction } from './deepLinks';
+import { MemberEffects } from './MemberEffects';
+import { onboardingScreens, signedOutScreens } from './routes/authRoutes';
+import { garageScreens } from './routes/garageRoutes';
+import { meetScreens } from './routes/meetRoutes';
+import { premiumScreens } from './routes/premiumRoutes';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+const memberScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {meetScreens}
+    {garageScreens}
+    {premiumScreens}
+  </>
+);
+
+interface RootNavigatorProps {
+  /** A link to open as soon as a member is signed in. */
+  pendingUrl: string | null;
+  onPendingUrlChange(url: string | null): void;
+}
+
+export function RootNavigator({ pendingUrl, onPendingUrlChange }: RootNavigatorProps) {
+  const { colors, isDark } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const isSignedIn = useAppSelector(state => state.account.me !== null);
+  const isMember = useAppSelector(state => Boolean(state.account.me?.handle));
+
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [isDark, colors],
+  );
+
+  useEffect(() => {
+    if (pendingUrl && isReady && isMember) {
+      const action = getLinkAction(pendingUrl);
+      if (action) {
+        navigationRef.dispatch(action);
+      }
+      onPendingUrlChange(null);
+    }
+  }, [pendingUrl, isReady, isMember, navigationRef, onPendingUrlChange]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
+      {isMember && <MemberEffects />}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {!isSignedIn && signedOutScreens}
+        {isSignedIn && (isMember ? memberScreens : onboardingScreens)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
