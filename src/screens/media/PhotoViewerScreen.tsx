@@ -1,0 +1,91 @@
+import { useCallback, useEffect, useState } from 'react';
+import { ActivityIndicator, Image, StatusBar, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  fitContainer,
+  Gallery,
+  useImageResolution,
+  type VerticalPullOptions,
+} from 'react-native-zoom-toolkit';
+import { IconButton, Row, Text } from '../../components/ui';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import type { RootStackScreenProps } from '../../navigation/types';
+import { createThemedStyles, useTheme } from '../../theme';
+
+const DISMISS_DISTANCE = 100;
+
+function ViewerImage({ source }: { source: string }) {
+  const uri = useMediaUri(source);
+  const { colors } = useTheme();
+  const windowSize = useWindowDimensions();
+  const { resolution, error } = useImageResolution({ uri });
+
+  if (error) {
+    return <Text color="onMedia">Couldn't load this photo.</Text>;
+  }
+  return resolution ? (
+    <Image
+      source={{ uri }}
+      aria-label="Full-screen photo"
+      accessibilityIgnoresInvertColors
+      style={fitContainer(resolution.width / resolution.height, windowSize)}
+    />
+  ) : (
+    <ActivityIndicator aria-label="Loading" color={colors.onMedia} />
+  );
+}
+
+const renderImage = (source: string) => <ViewerImage source={source} />;
+
+export function PhotoViewerScreen({
+  navigation: { goBack },
+  route,
+}: RootStackScreenProps<'PhotoViewer'>) {
+  const { sources, index: initialIndex } = route.params;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+  // A state, because the gallery reports a released pull on every frame of its animation.
+  const [isDismissed, setIsDismissed] = useState(false);
+
+  useEffect(() => {
+    if (isDismissed) {
+      goBack();
+    }
+  }, [isDismissed, goBack]);
+
+  const handleVerticalPull = useCallback(({ translateY, released }: VerticalPullOptions) => {
+    'worklet';
+    if (released && translateY > DISMISS_DISTANCE) {
+      scheduleOnRN(setIsDismissed, true);
+    }
+  }, []);
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <Gallery
+        data={sources}
+        initialIndex={initialIndex}
+        keyExtractor={source => source}
+        renderItem={renderImage}
+        onIndexChange={setIndex}
+        onVerticalPull={handleVerticalPull}
+      />
+      <Row justify="space-between" padding="lg" style={[styles.header, { top: insets.top }]}>
+        <IconButton variant="overlay" icon="close" label="Close photo" onPress={goBack} />
+        {sources.length > 1 && (
+          <Text variant="bodyStrong" color="onMedia">
+            {index + 1} of {sources.length}
+          </Text>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },
+  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+}));
