@@ -6,6 +6,7 @@ import { RuntimeProviders } from './components/RuntimeProviders';
 import { useSessionRuntime } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, useServices, type PlatformServices } from './platform/services';
+import { buildAppLink } from './utils/appLinks';
 
 function SessionRoot() {
   const services = useServices();
@@ -14,6 +15,10 @@ function SessionRoot() {
   const [pendingUrl, setPendingUrl] = useState<string | null>(null);
 
   useEffect(() => services.links.subscribe(setPendingUrl), [services]);
+  useEffect(
+    () => services.notifier.subscribeToTaps(path => setPendingUrl(buildAppLink(path))),
+    [services],
+  );
 
   return (
     runtime && (

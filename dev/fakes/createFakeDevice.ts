@@ -2,17 +2,34 @@ import { FakeBilling } from './FakeBilling';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
+import { FakeFileStorage, FakeMediaPicker } from './fakeMedia';
+import { FakeNotifier } from './FakeNotifier';
+import { FakePush } from './FakePush';
 import { createFakeSecrets, createFakeStorage } from './fakeStorage';
+import { FakeAppleSignIn } from './FakeAppleSignIn';
+import { FakeBackground } from './FakeBackground';
+import { FakeBluetooth } from './FakeBluetooth';
+import { FakeCamera } from './FakeCamera';
+import { FakeDocuments } from './FakeDocuments';
 
 /** The stand-ins that Jest and the preview share. Each adds its own views. */
 export function createFakeDevice(storageEntries: Record<string, string>) {
   return {
-    billing: new FakeBilling(),
+    billing: new FakeBilling(storageEntries),
+    appleSignIn: new FakeAppleSignIn(),
+    background: new FakeBackground(),
+    bluetooth: new FakeBluetooth(),
+    camera: new FakeCamera(),
+    documents: new FakeDocuments(),
     connectivity: new FakeConnectivity(),
     crashReporter: { reportError: (error: unknown) => console.error(error) },
+    files: new FakeFileStorage(),
     haptics: { playPattern() {} },
     links: new FakeLinks(),
     location: new FakeLocation(),
+    mediaPicker: new FakeMediaPicker(),
+    notifier: new FakeNotifier(),
+    push: new FakePush(),
     region: { currency: 'USD', usesMetricSystem: false },
     secrets: createFakeSecrets(storageEntries),
     storage: createFakeStorage(storageEntries),

@@ -2,14 +2,26 @@ import type { PlatformServices } from '../../src/platform/services';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createSafeAreaProvider } from '../fakes/createSafeAreaProvider';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserFileStorage } from './browserFileStorage';
+import { browserMediaPicker } from './browserMediaPicker';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { browserMap } from './map/BrowserMap';
 import { readSetting } from './settings';
+import { browserAppleSignIn } from './browserAppleSignIn';
+import { browserCamera } from './browserCamera';
+import { browserDocuments } from './browserDocuments';
 
 const hasInsets = window.parent.innerWidth > window.innerWidth || readSetting('hasInsets');
 
 export const previewServices = {
   ...createFakeDevice(localStorage),
   apiUrl: `${window.location.origin}/api`,
+  appleSignIn: browserAppleSignIn,
+  camera: browserCamera,
+  documents: browserDocuments,
+  files: await createBrowserFileStorage(),
+  mediaPicker: browserMediaPicker,
+  VideoPlayer: BrowserVideoPlayer,
   map: browserMap,
   DatePicker: BrowserDatePicker,
   SafeAreaProvider: hasInsets ? createSafeAreaProvider(47, 34) : createSafeAreaProvider(0, 0),

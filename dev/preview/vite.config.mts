@@ -14,9 +14,16 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => ({
   plugins: [
     babel({
-      include: `${fileURLToPath(new URL('../../src', import.meta.url))}/{components,hooks,navigation,screens}/**/*.{ts,tsx}`,
-      enforce: 'post',
-      babelConfig: { babelrc: false, configFile: false, plugins: ['react-native-worklets/plugin'] },
+      include: [
+        `${fileURLToPath(new URL('../../src', import.meta.url))}/{components,hooks,navigation,screens}/**/*.{ts,tsx}`,
+        /node_modules\/(react-native-zoom-toolkit|@gorhom\/bottom-sheet)\/.*\.js$/,
+      ],
+      babelConfig: {
+        babelrc: false,
+        configFile: false,
+        parserOpts: { plugins: ['typescript', 'jsx'] },
+        plugins: ['react-native-worklets/plugin'],
+      },
     }),
     react(),
   ],

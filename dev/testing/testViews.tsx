@@ -6,6 +6,7 @@ import { createSafeAreaProvider } from '../fakes/createSafeAreaProvider';
 export const testViews = {
   SafeAreaProvider: createSafeAreaProvider(47, 34),
   DatePicker: () => <View testID="date-picker" />,
+  VideoPlayer: () => <View testID="video-player" />,
   map: {
     MapView: ({ children }) => <View testID="map">{children}</View>,
     MapPolyline: () => <View testID="map-polyline" />,

@@ -5,6 +5,10 @@ import type { AppDependencies } from '../src/context.ts';
 import { createPool } from '../src/db/pool.ts';
 import { createLogger } from '../src/logger.ts';
 import { DEV_DATABASE_URL } from './databases.ts';
+import { FakeMailer } from './standIns/FakeMailer.ts';
+import { FakeAppleIdentity } from './standIns/FakeAppleIdentity.ts';
+import { FakeAiClient } from './standIns/FakeAiClient.ts';
+import { FakeTransactionVerifier } from './standIns/FakeTransactionVerifier.ts';
 
 const DEV_ENVIRONMENT: Environment = {
   DATABASE_URL: DEV_DATABASE_URL,
@@ -14,7 +18,7 @@ const DEV_ENVIRONMENT: Environment = {
 };
 
 /** The real database, with a stand-in for each external service. */
-export function createDevDependencies(environment: Environment): AppDependencies {
+export function createDevDependencies(environment: Environment) {
   const config = parseEnvironment(configSchema, { ...DEV_ENVIRONMENT, ...environment });
   const logger = createLogger(config.LOG_LEVEL);
   return {
@@ -22,5 +26,9 @@ export function createDevDependencies(environment: Environment): AppDependencies
     logger,
     db: createPool(config.DATABASE_URL, logger),
     clock: systemClock,
-  };
+    transactionVerifier: new FakeTransactionVerifier(),
+    aiClient: new FakeAiClient(),
+    appleIdentity: new FakeAppleIdentity(),
+    mailer: new FakeMailer(),
+  } satisfies AppDependencies;
 }

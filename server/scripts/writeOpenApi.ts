@@ -32,6 +32,13 @@ function describeParameters(
   }));
 }
 
+function describeRequestBody({ body, multipartBody }: Route): object | undefined {
+  if (multipartBody) {
+    return { required: true, content: describeContent(multipartBody, 'multipart/form-data') };
+  }
+  return body && { required: true, content: describeContent(body) };
+}
+
 function describeOperation(route: Route): object {
   return {
     operationId: route.operationId,
@@ -42,7 +49,7 @@ function describeOperation(route: Route): object {
       ...describeParameters('path', route.params),
       ...describeParameters('query', route.query),
     ],
-    requestBody: route.body && { required: true, content: describeContent(route.body) },
+    requestBody: describeRequestBody(route),
     responses: {
       [getSuccessStatus(route)]: {
         description: 'Success',

@@ -8,6 +8,7 @@ import { createRouter } from './http/router.ts';
 import { LIMITS } from './limits.ts';
 import { importJwtKey } from './modules/auth/tokens.ts';
 import { clientEvents, routes } from './modules/index.ts';
+import { createMediaFileServer } from './modules/media/mediaFiles.ts';
 import { acceptConnections, createSocketServer } from './realtime/socketServer.ts';
 
 export interface App {
@@ -26,8 +27,10 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
 
   expressApp.set('etag', false);
   expressApp.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
-  expressApp.use(createRequestLogger(context.logger));
   expressApp.use(helmet());
+  // Before the logger, because a media name grants access to the file.
+  expressApp.use('/media', createMediaFileServer(context.config.MEDIA_DIRECTORY));
+  expressApp.use(createRequestLogger(context.logger));
   expressApp.use(express.json({ limit: LIMITS.jsonBodyBytes }));
   expressApp.use(createRouter(routes, context));
   expressApp.use(handleUnknownRoute);

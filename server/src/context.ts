@@ -4,6 +4,10 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { SocketServer } from './realtime/types.ts';
+import type { Mailer } from './integrations/mailer.ts';
+import type { AppleIdentity } from './integrations/appleIdentity.ts';
+import type { AiClient } from './integrations/aiClient.ts';
+import type { TransactionVerifier } from './integrations/transactionVerifier.ts';
 
 /** What an entry point passes to createApp. */
 export interface AppDependencies {
@@ -11,6 +15,10 @@ export interface AppDependencies {
   db: pg.Pool;
   clock: Clock;
   logger: Logger;
+  transactionVerifier: TransactionVerifier;
+  aiClient: AiClient;
+  appleIdentity: AppleIdentity;
+  mailer: Mailer;
 }
 
 /** What routes, socket handlers and jobs receive. */

@@ -1,10 +1,20 @@
 import { useEffect } from 'react';
+import { usePushMessages } from '../hooks/usePushMessages';
 import { useRuntime } from '../hooks/useRuntime';
 import { startSync } from '../store/startSync';
+import { useMeetSync } from '../hooks/meets/useMeetSync';
+import { useMessageSync } from '../hooks/messages/useMessageSync';
+import { useCruiseTracking } from '../hooks/cruise/useCruiseTracking';
+import { useEntitlementSync } from '../hooks/premium/useEntitlementSync';
 
 /** The work that runs for a signed-in member, whichever screen is open. */
 export function MemberEffects() {
   const runtime = useRuntime();
   useEffect(() => startSync(runtime), [runtime]);
+  usePushMessages();
+  useMeetSync();
+  useMessageSync();
+  useCruiseTracking();
+  useEntitlementSync();
   return null;
 }

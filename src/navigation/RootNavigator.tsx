@@ -14,12 +14,28 @@ import { meetScreens } from './routes/meetRoutes';
 import { premiumScreens } from './routes/premiumRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import { peopleScreens } from './routes/peopleRoutes';
+import { feedScreens } from './routes/feedRoutes';
+import { clubScreens } from './routes/clubRoutes';
+import { messageScreens } from './routes/messageRoutes';
+import { cruiseScreens } from './routes/cruiseRoutes';
+import { spotScreens } from './routes/spotRoutes';
+import { scannerScreens } from './routes/scannerRoutes';
+import { commonScreens } from './routes/commonRoutes';
 
 const memberScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {meetScreens}
     {garageScreens}
+    {peopleScreens}
+    {feedScreens}
+    {clubScreens}
+    {messageScreens}
+    {cruiseScreens}
+    {spotScreens}
+    {scannerScreens}
+    {commonScreens}
     {premiumScreens}
   </>
 );

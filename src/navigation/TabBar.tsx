@@ -4,7 +4,14 @@ import { CountBadge, Icon, PressableScale, Text } from '../components/ui';
 import { createThemedStyles, radius, size, spacing } from '../theme';
 import type { TabParamList } from './types';
 
-const TAB_ICONS = { Map: 'map', Garage: 'car-sport', Profile: 'person' } as const;
+const TAB_ICONS = {
+  Map: 'map',
+  Garage: 'car-sport',
+  Cruise: 'navigate',
+  Feed: 'albums',
+  Messages: 'chatbubbles',
+  Profile: 'person',
+} as const;
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();

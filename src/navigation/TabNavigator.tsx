@@ -4,14 +4,35 @@ import { MapScreen } from '../screens/meets/MapScreen';
 import { MyProfileScreen } from '../screens/profile/MyProfileScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { CruiseScreen } from '../screens/cruise/CruiseScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
+import { ActiveCruiseBar } from '../components/cruise/ActiveCruiseBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  const unreadMessageCount = useUnreadMessageCount();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => (
+        <>
+          {props.state.routes[props.state.index]?.name !== 'Cruise' && <ActiveCruiseBar />}
+          <TabBar {...props} />
+        </>
+      )}
+    >
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Garage" component={GarageScreen} />
+      <Tab.Screen name="Cruise" component={CruiseScreen} />
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: unreadMessageCount }}
+      />
       <Tab.Screen name="Profile" component={MyProfileScreen} />
     </Tab.Navigator>
   );

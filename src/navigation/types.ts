@@ -4,10 +4,21 @@ import type { AuthParamList } from './routes/authRoutes';
 import type { GarageParamList } from './routes/garageRoutes';
 import type { MeetParamList } from './routes/meetRoutes';
 import type { PremiumParamList } from './routes/premiumRoutes';
+import type { PeopleParamList } from './routes/peopleRoutes';
+import type { FeedParamList } from './routes/feedRoutes';
+import type { ClubParamList } from './routes/clubRoutes';
+import type { MessageParamList } from './routes/messageRoutes';
+import type { CruiseParamList } from './routes/cruiseRoutes';
+import type { SpotParamList } from './routes/spotRoutes';
+import type { ScannerParamList } from './routes/scannerRoutes';
+import type { CommonParamList } from './routes/commonRoutes';
 
 export type TabParamList = {
   Map: undefined;
   Garage: undefined;
+  Cruise: undefined;
+  Feed: undefined;
+  Messages: undefined;
   Profile: undefined;
 };
 
@@ -16,6 +27,14 @@ export type RootStackParamList = {
 } & AuthParamList &
   MeetParamList &
   GarageParamList &
+  PeopleParamList &
+  FeedParamList &
+  ClubParamList &
+  MessageParamList &
+  CruiseParamList &
+  SpotParamList &
+  ScannerParamList &
+  CommonParamList &
   PremiumParamList;
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

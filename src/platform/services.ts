@@ -11,24 +11,41 @@ import type {
 } from './device';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
+import type { FileStorage, MediaPicker, VideoPlayerProps } from './media';
+import type { Notifier, PushService } from './notifications';
 import type { KeyValueStorage, SecretStorage } from './storage';
+import type { AppleSignInService } from './appleSignIn';
+import type { BackgroundService } from './background';
+import type { BluetoothService } from './bluetooth';
+import type { CameraService } from './camera';
+import type { DocumentsService } from './documents';
 
 /** Every device capability that the app uses. An entry point chooses the implementations. */
 export interface PlatformServices {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   billing: BillingService;
+  appleSignIn: AppleSignInService;
+  background: BackgroundService;
+  bluetooth: BluetoothService;
+  camera: CameraService;
+  documents: DocumentsService;
   connectivity: ConnectivityService;
   crashReporter: CrashReporter;
+  files: FileStorage;
   haptics: HapticsService;
   links: LinkService;
   location: LocationService;
+  mediaPicker: MediaPicker;
+  notifier: Notifier;
+  push: PushService;
   region: RegionSettings;
   secrets: SecretStorage;
   storage: KeyValueStorage;
   map: MapComponents;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }
 
 export const ServicesContext = createContext<PlatformServices | null>(null);

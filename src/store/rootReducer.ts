@@ -5,14 +5,24 @@ import { deviceSlice } from './deviceSlice';
 import { garageSlice } from './garage/garageSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { uploadsSlice } from './uploads/uploadsSlice';
+import { meetsSlice } from './meets/meetsSlice';
+import { messagesSlice } from './messages/messagesSlice';
+import { cruiseSlice } from './cruise/cruiseSlice';
+import { scannerSlice } from './scanner/scannerSlice';
 
 export const rootReducer = combineSlices(
   api,
   accountSlice,
   deviceSlice,
   garageSlice,
+  meetsSlice,
+  messagesSlice,
+  cruiseSlice,
+  scannerSlice,
   outboxSlice,
   preferencesSlice,
+  uploadsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -21,6 +31,10 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const PERSISTED_SLICE_NAMES = [
   'account',
   'garage',
+  'meets',
+  'messages',
+  'cruise',
+  'scanner',
   'outbox',
   'preferences',
 ] as const satisfies (keyof RootState)[];

@@ -4,6 +4,14 @@ import type { SeedContext } from './seedContext.ts';
 import { seedGarages } from './seedGarages.ts';
 import { seedMeets } from './seedMeets.ts';
 import { seedMembers } from './seedMembers.ts';
+import { seedGaragePhotos } from './seedGaragePhotos.ts';
+import { seedPeople } from './seedPeople.ts';
+import { seedPremium } from './seedPremium.ts';
+import { seedClubs } from './seedClubs.ts';
+import { seedPosts } from './seedPosts.ts';
+import { seedMessages } from './seedMessages.ts';
+import { seedCruises } from './seedCruises.ts';
+import { seedSpots } from './seedSpots.ts';
 
 /** A step runs once per database, so that a developer's edits and deletions survive a restart. */
 interface SeedStep {
@@ -15,6 +23,14 @@ const SEED_STEPS: Record<string, SeedStep> = {
   members: { run: seedMembers },
   garages: { run: seedGarages },
   meets: { run: seedMeets, runsOnEveryStart: true },
+  garagePhotos: { run: seedGaragePhotos },
+  people: { run: seedPeople },
+  premium: { run: seedPremium },
+  clubs: { run: seedClubs },
+  posts: { run: seedPosts },
+  messages: { run: seedMessages },
+  cruises: { run: seedCruises },
+  spots: { run: seedSpots },
 };
 
 export async function seedDatabase({ db, clock, config }: AppDependencies): Promise<void> {

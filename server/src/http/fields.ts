@@ -47,3 +47,5 @@ export const currencySchema = z
   .toUpperCase()
   .refine(code => CURRENCY_CODES.has(code), 'must be an ISO 4217 code');
 export const priceCentsSchema = z.int().min(0).max(LIMITS.priceCents);
+
+export const searchTextSchema = createTextSchema(LIMITS.nameLength);

@@ -32,6 +32,8 @@ export interface Route<
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** Documents a multipart body, which the handler reads from `request`. */
+  multipartBody?: z.ZodType;
   /** Without a response schema the status is 204. */
   response?: z.ZodType<Result>;
   status?: 201 | 202;

@@ -18,14 +18,17 @@ await createDatabaseIfMissing(databaseName, inject('templateDatabaseName'));
 
 export const clock = new TestClock();
 
-const app = await createApp({
+/** Exposes the stand-ins, such as `dependencies.mailer`. */
+export const dependencies = {
   ...createDevDependencies({
     DATABASE_URL: getDatabaseUrl(databaseName),
     MEDIA_DIRECTORY: mediaDirectory,
     LOG_LEVEL: 'error',
   }),
   clock,
-});
+};
+
+const app = await createApp(dependencies);
 await once(app.httpServer.listen(0, '127.0.0.1'), 'listening');
 
 export const { context } = app;

@@ -3,13 +3,16 @@ import type { CarSummary } from '../../services/api/generated/endpoints';
 import { createThemedStyles, useTheme } from '../../theme';
 import { CarArtwork } from '../artwork/CarArtwork';
 import { Glow } from '../artwork/Gradients';
+import { MediaImage } from '../media/MediaImage';
 
 interface CarImageProps {
-  car: Pick<CarSummary, 'bodyStyle' | 'paint'>;
+  car: Pick<CarSummary, 'bodyStyle' | 'paint'> & { coverPhotoUrl?: string | null };
   height: number;
 }
 
-/** A car drawn in its body style and paint. */
+const MAX_THUMBNAIL_HEIGHT = 130;
+
+/** A car's cover photo, over a drawing in its body style and paint that shows if no photo loads. */
 export function CarImage({ car, height }: CarImageProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -19,6 +22,9 @@ export function CarImage({ car, height }: CarImageProps) {
       <View style={[styles.artwork, { maxWidth: height * 2.4 }]}>
         <CarArtwork bodyStyle={car.bodyStyle} paint={car.paint} />
       </View>
+      {car.coverPhotoUrl ? (
+        <MediaImage source={car.coverPhotoUrl} isThumbnail={height <= MAX_THUMBNAIL_HEIGHT} />
+      ) : null}
     </View>
   );
 }

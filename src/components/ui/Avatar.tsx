@@ -1,7 +1,7 @@
-import { Image, StyleSheet } from 'react-native';
-import { useServices } from '../../platform/services';
+import { StyleSheet } from 'react-native';
 import { AVATAR_COLORS } from '../../theme';
 import { getInitials } from '../../utils/text';
+import { MediaImage } from '../media/MediaImage';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -19,7 +19,6 @@ function getAvatarColor(name: string): string | undefined {
 }
 
 export function Avatar({ name, imageUrl, size = 40, isSquare }: AvatarProps) {
-  const { apiUrl } = useServices();
   const shapeStyle = {
     width: size,
     height: size,
@@ -36,9 +35,7 @@ export function Avatar({ name, imageUrl, size = 40, isSquare }: AvatarProps) {
       >
         {getInitials(name)}
       </Text>
-      {imageUrl ? (
-        <Image source={{ uri: apiUrl + imageUrl }} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {imageUrl ? <MediaImage source={imageUrl} isThumbnail /> : null}
     </Column>
   );
 }

@@ -11,8 +11,6 @@ export type GarageParamList = {
   WishItemForm: { carId: string; wishItemId?: string };
 };
 
-export const garageLinkPaths = { CarDetail: 'cars/:carId' };
-
 export const garageScreens = (
   <>
     <Stack.Screen name="CarDetail" component={CarDetailScreen} />

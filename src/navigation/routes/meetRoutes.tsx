@@ -6,11 +6,11 @@ import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
 
 export type MeetParamList = {
   MeetDetail: { meetId: string };
+  MyMeets: undefined;
+  HomeCity: undefined;
   /** `region` is where the place picker opens. With `meet`, the form edits it. */
   MeetForm: { region: MapRegion; meet?: Meet };
 };
-
-export const meetLinkPaths = { MeetDetail: 'meets/:meetId' };
 
 export const meetScreens = (
   <>

@@ -1,8 +1,12 @@
 import { PaywallScreen } from '../../screens/premium/PaywallScreen';
 import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
+import type { PremiumBenefit } from '../../hooks/premium/usePremiumGate';
 
 export type PremiumParamList = {
-  Paywall: undefined;
+  Paywall: { benefit: PremiumBenefit };
+  Assistant: { carId: string };
+  LiveryPicker: undefined;
+  ManageSubscription: undefined;
 };
 
 export const premiumScreens = (

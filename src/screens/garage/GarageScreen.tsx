@@ -29,7 +29,7 @@ export function GarageScreen() {
     if (canAddCar) {
       navigation.navigate('CarForm', {});
     } else {
-      navigation.navigate('Paywall');
+      navigation.navigate('Paywall', { benefit: 'garage' });
     }
   }
 

@@ -10,8 +10,11 @@ export async function clearLocalAccount({
   sessions,
   stopPersistence,
 }: Runtime): Promise<void> {
+  const userId = selectMe(store.getState()).id;
   await stopPersistence();
-  await new UserStorage(services.storage, selectMe(store.getState()).id).deleteAll();
+  await new UserStorage(services.storage, userId).deleteAll();
+  await services.files.deleteUserFiles(userId);
+  await services.notifier.cancelAllNotifications();
   await sessions.clearSession();
 }
 

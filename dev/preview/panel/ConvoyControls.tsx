@@ -1,0 +1,3 @@
+export function ConvoyControls() {
+  return null;
+}

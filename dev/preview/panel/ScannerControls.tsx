@@ -1,0 +1,3 @@
+export function ScannerControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/jobRunner.ts';
+
+export const cruiseJobs: Job[] = [];

@@ -1,0 +1,3 @@
+import type { ClientEvent } from '../../realtime/clientEvent.ts';
+
+export const cruiseClientEvents: ClientEvent[] = [];

@@ -1,0 +1,3 @@
+export function MeetRecaps(_props: { meetId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfilePosts(_props: { userId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveryBanner(_props: { liveryId: string | null; height: number }) {
+  return null;
+}

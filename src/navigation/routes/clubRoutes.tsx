@@ -1,0 +1,7 @@
+export type ClubParamList = {
+  Clubs: undefined;
+  ClubDetail: { clubId: string };
+  ClubMembers: { clubId: string };
+};
+
+export const clubScreens = <></>;

@@ -1,0 +1,6 @@
+export type CruiseParamList = {
+  CruiseDetail: { cruiseId: string };
+  JoinCruise: { inviteCode?: string };
+};
+
+export const cruiseScreens = <></>;

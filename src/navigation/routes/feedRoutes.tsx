@@ -1,0 +1,6 @@
+export type FeedParamList = {
+  PostDetail: { postId: string };
+  PostComposer: { text?: string; carId?: string; meetId?: string; clubId?: string };
+};
+
+export const feedScreens = <></>;

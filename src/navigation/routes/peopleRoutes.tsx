@@ -1,0 +1,8 @@
+export type PeopleParamList = {
+  UserProfile: { userId: string };
+  FollowRequests: undefined;
+  PeopleSearch: undefined;
+  Settings: undefined;
+};
+
+export const peopleScreens = <></>;

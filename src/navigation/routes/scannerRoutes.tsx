@@ -1,0 +1,5 @@
+export type ScannerParamList = {
+  Scanner: { carId: string };
+};
+
+export const scannerScreens = <></>;

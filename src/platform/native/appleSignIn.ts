@@ -1,0 +1,5 @@
+import type { AppleSignInService } from '../appleSignIn';
+
+export function createAppleSignIn(): AppleSignInService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackgroundService } from '../background';
+
+export function createBackground(): BackgroundService {
+  return {};
+}

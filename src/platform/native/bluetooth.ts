@@ -1,0 +1,5 @@
+import type { BluetoothService } from '../bluetooth';
+
+export function createBluetooth(): BluetoothService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentsService } from '../documents';
+
+export function createDocuments(): DocumentsService {
+  return {};
+}

@@ -1,0 +1,1 @@
+export const CRUISE_ERROR_MESSAGES = {};
