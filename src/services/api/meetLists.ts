@@ -1,4 +1,9 @@
-import { api, type AttendeePage } from './generated/endpoints';
+import {
+  api,
+  type AttendeePage,
+  type ListMyMeetsApiArg,
+  type MeetPage,
+} from './generated/endpoints';
 import { definePagedQuery, type PageCursor } from './pagination';
 
 export interface AttendeeListArg {
@@ -6,12 +11,18 @@ export interface AttendeeListArg {
   list: 'check-ins' | 'rsvps';
 }
 
-export const { useAttendeePagesInfiniteQuery } = api.injectEndpoints({
+export type MyMeetListArg = Pick<ListMyMeetsApiArg, 'list'>;
+
+export const { useAttendeePagesInfiniteQuery, useMyMeetPagesInfiniteQuery } = api.injectEndpoints({
   endpoints: build => ({
     attendeePages: build.infiniteQuery<AttendeePage, AttendeeListArg, PageCursor>({
       ...definePagedQuery(({ meetId, list }: AttendeeListArg) => ({
         url: `/meets/${meetId}/${list}`,
       })),
+      providesTags: ['Meets'],
+    }),
+    myMeetPages: build.infiniteQuery<MeetPage, MyMeetListArg, PageCursor>({
+      ...definePagedQuery((params: MyMeetListArg) => ({ url: '/me/meets', params })),
       providesTags: ['Meets'],
     }),
   }),

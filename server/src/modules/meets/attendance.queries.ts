@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/pool.ts';
 import { buildNotBlockedSql, buildVisibilitySql } from '../../db/visibility.ts';
 import { createPage, getPageParameters, type Page, type PageQuery } from '../../http/pagination.ts';
+import { buildMeetVisibilitySql } from './meets.queries.ts';
 import type { Attendee } from './meets.schemas.ts';
 
 interface NewAttendance {
@@ -43,13 +44,32 @@ export async function updateCheckOut(
   );
 }
 
+export async function updateAllCheckOuts(db: Queryable, meetId: string, now: Date): Promise<void> {
+  await db.query(
+    'UPDATE check_ins SET checked_out_at = $2 WHERE meet_id = $1 AND checked_out_at IS NULL',
+    [meetId, now],
+  );
+}
+
+/** The users who have RSVPed and may still see the meet. */
+export async function selectRsvpUserIds(db: Queryable, meetId: string): Promise<string[]> {
+  const { rows } = await db.query<{ userId: string }>(
+    `SELECT user_id AS "userId"
+     FROM rsvps JOIN meets ON meets.id = meet_id
+     WHERE meet_id = $1 AND ${buildMeetVisibilitySql('rsvps.user_id')}`,
+    [meetId],
+  );
+  return rows.map(row => row.userId);
+}
+
 const ATTENDEE_SOURCES = {
   rsvps: 'SELECT id, meet_id, user_id, car_id, created_at AS at FROM rsvps',
-  checkIns: `SELECT id, meet_id, user_id, car_id, checked_in_at AS at
-             FROM check_ins WHERE checked_out_at IS NULL`,
+  allCheckIns: 'SELECT id, meet_id, user_id, car_id, checked_in_at AS at FROM check_ins',
+  openCheckIns: `SELECT id, meet_id, user_id, car_id, checked_in_at AS at
+                 FROM check_ins WHERE checked_out_at IS NULL`,
 };
 
-export interface AttendeeQuery extends PageQuery {
+interface AttendeeQuery extends PageQuery {
   meetId: string;
   source: keyof typeof ATTENDEE_SOURCES;
 }

@@ -3,7 +3,8 @@ import { defineRoute } from '../../http/route.ts';
 import {
   checkInUser,
   checkOutUser,
-  listAttendees,
+  listCheckIns,
+  listRsvps,
   saveRsvp,
   withdrawRsvp,
 } from './attendance.service.ts';
@@ -49,7 +50,7 @@ export const attendanceRoutes = [
     query: pageQuerySchema,
     response: attendeePageSchema,
     handle: ({ userId, params, query }, context) =>
-      listAttendees(context, userId, { ...params, ...query, source: 'rsvps' }),
+      listRsvps(context, userId, params.meetId, query),
   }),
   defineRoute({
     operationId: 'checkIn',
@@ -75,7 +76,7 @@ export const attendanceRoutes = [
   }),
   defineRoute({
     operationId: 'listCheckIns',
-    summary: 'List who is here now, newest first',
+    summary: 'List who is here now, or after the end everyone who came, newest first',
     tags,
     method: 'get',
     path: '/meets/{meetId}/check-ins',
@@ -83,6 +84,6 @@ export const attendanceRoutes = [
     query: pageQuerySchema,
     response: attendeePageSchema,
     handle: ({ userId, params, query }, context) =>
-      listAttendees(context, userId, { ...params, ...query, source: 'checkIns' }),
+      listCheckIns(context, userId, params.meetId, query),
   }),
 ];

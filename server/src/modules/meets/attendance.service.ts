@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.ts';
 import { getDistanceMeters } from '../../geo.ts';
 import { FieldError, HttpError } from '../../http/errors.ts';
 import type { Coordinates } from '../../http/fields.ts';
-import type { Page } from '../../http/pagination.ts';
+import type { Page, PageQuery } from '../../http/pagination.ts';
 import { LIMITS } from '../../limits.ts';
 import { getMeetRoom } from '../../realtime/rooms.ts';
 import { selectOwnCar } from '../garage/cars.queries.ts';
@@ -13,7 +13,6 @@ import {
   updateCheckOut,
   upsertCheckIn,
   upsertRsvp,
-  type AttendeeQuery,
 } from './attendance.queries.ts';
 import type { Attendee, CheckInInput, Meet, Presence, RsvpInput } from './meets.schemas.ts';
 import { assertNotEnded, getMeet } from './meets.service.ts';
@@ -101,11 +100,23 @@ export async function checkOutUser(
   return meet;
 }
 
-export async function listAttendees(
+export async function listRsvps(
   context: AppContext,
   viewerId: string,
-  query: AttendeeQuery,
+  meetId: string,
+  page: PageQuery,
 ): Promise<Page<Attendee>> {
-  await getMeet(context, viewerId, query.meetId);
-  return selectAttendees(context.db, viewerId, query);
+  await getMeet(context, viewerId, meetId);
+  return selectAttendees(context.db, viewerId, { ...page, meetId, source: 'rsvps' });
+}
+
+export async function listCheckIns(
+  context: AppContext,
+  viewerId: string,
+  meetId: string,
+  page: PageQuery,
+): Promise<Page<Attendee>> {
+  const meet = await getMeet(context, viewerId, meetId);
+  const source = meet.status === 'ended' ? 'allCheckIns' : 'openCheckIns';
+  return selectAttendees(context.db, viewerId, { ...page, meetId, source });
 }

@@ -1,10 +1,6 @@
 import type { Job } from '../../jobs/jobRunner.ts';
-import { updateMeetStatuses } from './meets.queries.ts';
+import { advanceMeets } from './series.service.ts';
 
 export const meetJobs: Job[] = [
-  {
-    name: 'update_meet_statuses',
-    schedule: '*/5 * * * *',
-    run: ({ db, clock }) => updateMeetStatuses(db, clock.now()),
-  },
+  { name: 'update_meet_statuses', schedule: '*/5 * * * *', run: advanceMeets },
 ];

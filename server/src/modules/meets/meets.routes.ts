@@ -1,6 +1,8 @@
 import { defineRoute } from '../../http/route.ts';
+import { cancelMeet, createMeet, editMeet } from './hosting.service.ts';
 import { selectViewportMeets } from './meets.queries.ts';
 import {
+  cancellationSchema,
   meetChangesSchema,
   meetInputSchema,
   meetParamsSchema,
@@ -8,7 +10,8 @@ import {
   viewportMeetsSchema,
   viewportQuerySchema,
 } from './meets.schemas.ts';
-import { createMeet, editMeet, getMeet } from './meets.service.ts';
+import { getMeet } from './meets.service.ts';
+import { myMeetRoutes } from './myMeets.routes.ts';
 
 const tags = ['Meets'];
 
@@ -56,4 +59,16 @@ export const meetRoutes = [
     response: meetSchema,
     handle: ({ userId, params, body }, context) => editMeet(context, userId, params.meetId, body),
   }),
+  defineRoute({
+    operationId: 'cancelMeet',
+    summary: 'Cancel a meet or its weekly series, as its host',
+    tags,
+    method: 'post',
+    path: '/meets/{meetId}/cancel',
+    params: meetParamsSchema,
+    body: cancellationSchema,
+    response: meetSchema,
+    handle: ({ userId, params, body }, context) => cancelMeet(context, userId, params.meetId, body),
+  }),
+  ...myMeetRoutes,
 ];

@@ -7,7 +7,7 @@ import {
   nameSchema,
   textSchema,
 } from '../../http/fields.ts';
-import { createPageSchema } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { carSummarySchema } from '../garage/garage.schemas.ts';
 import { userSummarySchema } from '../me/me.schemas.ts';
 
@@ -32,8 +32,14 @@ export const meetInputSchema = z.object({
   ...meetFields,
   description: textSchema.optional(),
   visibility: meetVisibilitySchema.optional(),
+  repeatsWeekly: z.boolean().optional(),
 });
 export const meetChangesSchema = meetInputSchema.omit({ id: true }).partial();
+
+export const cancellationSchema = z.object({
+  /** For a weekly meet, `occurrence` skips this week and `series` also stops the repetition. */
+  scope: z.enum(['occurrence', 'series']).default('occurrence'),
+});
 
 export const meetSummarySchema = z
   .object({
@@ -42,19 +48,28 @@ export const meetSummarySchema = z
     ...meetFields,
     timeZone: z.string(),
     status: z.enum(['upcoming', 'live', 'ended']),
+    isCancelled: z.boolean(),
     rsvpCount: z.int(),
     presentCount: z.int(),
   })
   .meta({ id: 'MeetSummary' });
+export const meetPageSchema = createPageSchema('MeetPage', meetSummarySchema);
 
 export const meetSchema = z
   .object({
     ...meetSummarySchema.shape,
     description: z.string(),
     visibility: meetVisibilitySchema,
+    repeatsWeekly: z.boolean(),
+    /** The following occurrence of a weekly meet, once this one has ended. */
+    nextMeetId: idSchema.nullable(),
     host: userSummarySchema,
+    /** Includes the people who have checked out. */
+    checkInCount: z.int(),
     isGoing: z.boolean(),
     isCheckedIn: z.boolean(),
+    /** The car of the viewer's check-in or RSVP. */
+    myCarId: idSchema.nullable(),
   })
   .meta({ id: 'Meet' });
 
@@ -64,6 +79,12 @@ export const viewportQuerySchema = z.object({
   east: z.coerce.number().min(-180).max(180),
   north: z.coerce.number().min(-90).max(90),
   type: meetTypeSchema.optional(),
+  endsAfter: instantSchema.optional(),
+  startsBefore: instantSchema.optional(),
+});
+
+export const myMeetsQuerySchema = pageQuerySchema.extend({
+  list: z.enum(['going', 'hosting', 'history']),
 });
 
 export const viewportMeetsSchema = z
@@ -101,6 +122,8 @@ export const meetServerEventSchemas = {
 
 export type MeetInput = z.output<typeof meetInputSchema>;
 export type MeetChanges = z.output<typeof meetChangesSchema>;
+export type Cancellation = z.output<typeof cancellationSchema>;
+export type MyMeetsQuery = z.output<typeof myMeetsQuerySchema>;
 export type MeetSummary = z.output<typeof meetSummarySchema>;
 export type Meet = z.output<typeof meetSchema>;
 export type ViewportQuery = z.output<typeof viewportQuerySchema>;
