@@ -90,6 +90,18 @@ export async function updateNotificationsAsRead(
   );
 }
 
+/** Deletes a user's notifications about `path`: those of `actorId`, or all of them without it. */
+export async function deleteNotifications(
+  db: Queryable,
+  filter: { userId: string; path: string; actorId?: string },
+): Promise<void> {
+  await db.query(
+    `DELETE FROM notifications
+     WHERE user_id = $1 AND path = $2 AND ($3::uuid IS NULL OR actor_id = $3)`,
+    [filter.userId, filter.path, filter.actorId],
+  );
+}
+
 export async function selectNotificationOptions(
   db: Queryable,
   userId: string,

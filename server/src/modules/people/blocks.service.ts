@@ -1,0 +1,28 @@
+import type { AppContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { upsertBlock, type BlockKey } from './blocks.queries.ts';
+import { deleteRequestNotifications } from './followNotifications.ts';
+import { deleteFollow } from './follows.queries.ts';
+import { lockUserPair } from './people.queries.ts';
+import { assertDifferentUsers } from './people.service.ts';
+
+export async function blockUser(context: AppContext, key: BlockKey): Promise<void> {
+  const { blockerId, blockedId } = key;
+  assertDifferentUsers(blockerId, blockedId);
+
+  await runTransaction(context.db, async transaction => {
+    await lockUserPair(transaction, [blockerId, blockedId]);
+    if (!(await upsertBlock(transaction, key, context.clock.now()))) {
+      throw new NotFoundError('user', blockedId);
+    }
+    const followKeys = [
+      { followerId: blockerId, followeeId: blockedId },
+      { followerId: blockedId, followeeId: blockerId },
+    ];
+    for (const followKey of followKeys) {
+      await deleteFollow(transaction, followKey);
+      await deleteRequestNotifications(transaction, followKey);
+    }
+  });
+}
