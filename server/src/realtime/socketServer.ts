@@ -7,6 +7,7 @@ import { parseInput, type ErrorBody } from '../http/errors.ts';
 import { createRequestLimiter } from '../http/rateLimit.ts';
 import { LIMITS } from '../limits.ts';
 import { assertHandleClaimed, authenticateToken } from '../modules/auth/sessions.service.ts';
+import { joinThreadRooms } from '../modules/messages/threadRooms.ts';
 import type { ClientEvent } from './clientEvent.ts';
 import { getSessionRoom, getUserRoom } from './rooms.ts';
 import type { ClientSocket, SocketServer } from './types.ts';
@@ -53,6 +54,7 @@ export function acceptConnections(clientEvents: ClientEvent[], context: AppConte
       socket.data = await authenticateToken(context, socket.handshake.auth.token);
       assertHandleClaimed(socket.data);
       await socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
+      await joinThreadRooms(context, socket);
       next();
     } catch (error) {
       const data = describeError(error);
