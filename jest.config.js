@@ -10,6 +10,8 @@ const untranspiledPackages = [
   'supercluster',
   'kdbush',
   'uuid',
+  'ensure-string',
+  '@exodus/bytes',
 ];
 
 process.env.TZ = 'America/Chicago';

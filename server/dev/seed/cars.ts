@@ -44,6 +44,28 @@ export const CARS_BY_HANDLE: Record<string, CarRow[]> = {
   mei_huracan: [[2020, 'Lamborghini', 'Huracán', 'Evo', 'supercar', '#84CC16']],
 };
 
+/** Image names by handle and car index, cover first. The other cars are drawn. */
+export const CAR_PHOTOS_BY_HANDLE: Record<string, string[][]> = {
+  alex_sti: [
+    ['sedan-blue-mountain', 'sedan-blue-garage', 'sedan-blue-track'],
+    [],
+    ['wagon-green-garage'],
+  ],
+  sam_gti: [['hatchback-white-night', 'hatchback-white-track'], ['pickup-teal-lakefront']],
+  maya_964: [['coupe-silver-mountain']],
+  apex_jo: [['roadster-red-lakefront', 'roadster-red-mountain']],
+  omar_z: [['coupe-orange-garage']],
+  carlos_c8: [['supercar-red-track']],
+  ivy_bronco: [['suv-sand-mountain']],
+  zoe_supra: [['coupe-purple-night']],
+  mei_huracan: [['supercar-lime-lakefront']],
+};
+
+/** Image names by mod name, for the main account's first car. */
+export const MAIN_CAR_MOD_PHOTOS: Record<string, string[]> = {
+  Coilovers: ['sedan-blue-wheel', 'sedan-blue-garage'],
+};
+
 type PartRow = [name: string, category: Mod['category'], priceCents: number, notes?: string];
 
 /** Parts that fit any of the cars, in the order of a typical log, newest first. */
@@ -64,6 +86,7 @@ export const INSTALLED_PARTS: PartRow[] = [
   ['Weighted shift knob', 'interior', 8500],
 ];
 
+/** In order of priority. */
 export const PLANNED_PARTS: PartRow[] = [
   ['Big brake kit', 'wheels', 240000, 'Check the clearance to the spokes first.'],
   ['Rear sway bar', 'suspension', 26000],

@@ -1,42 +1,75 @@
-import { format, subDays } from 'date-fns';
+import { differenceInDays, format, subDays } from 'date-fns';
 import { upsertCar } from '../../src/modules/garage/cars.queries.ts';
-import { upsertMod } from '../../src/modules/garage/mods.queries.ts';
+import { upsertMods } from '../../src/modules/garage/mods.queries.ts';
 import { upsertWishItem } from '../../src/modules/garage/wishItems.queries.ts';
 import { CARS_BY_HANDLE, INSTALLED_PARTS, PLANNED_PARTS } from './cars.ts';
 import { getSeedCarId, getSeedId, getSeedUserId, type SeedContext } from './seedContext.ts';
 
-/** Variant 0 gets every part. The others get different subsets. */
-async function seedParts({ db, now }: SeedContext, carId: string, variant: number): Promise<void> {
-  const isIncluded = (_part: unknown, index: number) =>
-    variant === 0 || (index + variant) % (2 + (variant % 3)) === 0;
-  const commonFields = { carId, currency: 'USD', updatedAt: now.toISOString() };
+const METERS_PER_MILE = 1609.344;
+const MILES_PER_DAY = 15;
+const DAYS_BETWEEN_INSTALLS = 68;
+const NEXT_PART_COUNT = 2;
 
-  for (const [index, [name, category, priceCents, notes = null]] of INSTALLED_PARTS.filter(
-    isIncluded,
-  ).entries()) {
-    const date = format(
-      subDays(now, 3 + variant + index + Math.floor(index / 2) * 68),
-      'yyyy-MM-dd',
-    );
-    await upsertMod(db, {
-      ...commonFields,
-      id: getSeedId(`mod ${carId} ${name}`),
-      name,
-      category,
-      priceCents,
-      date,
-      notes,
-    });
-  }
-  for (const [name, category, estPriceCents, notes = null] of PLANNED_PARTS.filter(isIncluded)) {
+interface SeedCar {
+  id: string;
+  year: number;
+  /** Variant 0 gets every part. The others get different subsets, at different prices. */
+  variant: number;
+}
+
+export const getSeedModId = (carId: string, name: string): string =>
+  getSeedId(`mod ${carId} ${name}`);
+
+function chooseParts<Part>(parts: Part[], { variant }: SeedCar): Part[] {
+  return parts.filter(
+    (_part, index) => variant === 0 || (index + variant) % (2 + (variant % 3)) === 0,
+  );
+}
+
+function varyPrice(cents: number, { variant }: SeedCar): number {
+  return cents + Math.round((cents * (variant % 5)) / 10_000) * 500;
+}
+
+async function seedMods({ db, now }: SeedContext, car: SeedCar): Promise<void> {
+  const mods = chooseParts(INSTALLED_PARTS, car).map(
+    ([name, category, cents, notes = null], index) => {
+      // Parts go on in pairs, on consecutive days.
+      const date = subDays(
+        now,
+        3 + car.variant + index + Math.floor(index / 2) * DAYS_BETWEEN_INSTALLS,
+      );
+      const odometerMiles = differenceInDays(date, new Date(car.year, 0)) * MILES_PER_DAY;
+      return {
+        id: getSeedModId(car.id, name),
+        carId: car.id,
+        name,
+        category,
+        priceCents: varyPrice(cents, car),
+        currency: 'USD',
+        date: format(date, 'yyyy-MM-dd'),
+        odometerMeters: index % 2 === 0 ? Math.round(odometerMiles * METERS_PER_MILE) : null,
+        notes,
+        updatedAt: now.toISOString(),
+      };
+    },
+  );
+  await upsertMods(db, mods);
+}
+
+async function seedWishItems({ db, now }: SeedContext, car: SeedCar): Promise<void> {
+  const parts = chooseParts(PLANNED_PARTS, car);
+  for (const [index, [name, category, cents, notes = null]] of parts.entries()) {
     await upsertWishItem(db, {
-      ...commonFields,
-      id: getSeedId(`wish ${carId} ${name}`),
+      id: getSeedId(`wish ${car.id} ${name}`),
+      carId: car.id,
       name,
       category,
-      estPriceCents,
+      estPriceCents: varyPrice(cents, car),
+      currency: 'USD',
       notes,
-      source: 'user',
+      source: car.variant === 0 && index === 1 ? 'assistant' : 'user',
+      priority: index < NEXT_PART_COUNT ? 'next' : 'someday',
+      updatedAt: now.toISOString(),
     });
   }
 }
@@ -60,7 +93,8 @@ export async function seedGarages(context: SeedContext): Promise<void> {
         createdAt,
         updatedAt: createdAt,
       });
-      await seedParts(context, id, variant);
+      await seedMods(context, { id, year, variant });
+      await seedWishItems(context, { id, year, variant });
       variant += 1;
     }
   }

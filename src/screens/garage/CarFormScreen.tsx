@@ -61,6 +61,7 @@ export function CarFormScreen({ navigation, route }: RootStackScreenProps<'CarFo
           id,
           ownerId: me.id,
           showsPrices: false,
+          photoUrls: [],
           createdAt: new Date().toISOString(),
         }),
       );

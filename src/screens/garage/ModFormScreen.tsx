@@ -27,7 +27,14 @@ export function ModFormScreen({ navigation, route }: RootStackScreenProps<'ModFo
   });
 
   function saveMod(fields: z.output<typeof modFormSchema>): void {
-    dispatch(saveGarageRecord('mods', { ...fields, id: modId ?? generateId(), carId }));
+    dispatch(
+      saveGarageRecord('mods', {
+        ...fields,
+        id: modId ?? generateId(),
+        carId,
+        odometerMeters: mod?.odometerMeters ?? null,
+      }),
+    );
     dispatch(preferencesChanged({ lastCurrency: fields.currency }));
     navigation.goBack();
   }

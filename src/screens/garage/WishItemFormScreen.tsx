@@ -27,6 +27,7 @@ export function WishItemFormScreen({ navigation, route }: RootStackScreenProps<'
         id: wishItemId ?? generateId(),
         carId,
         source: item?.source ?? 'user',
+        priority: item?.priority ?? 'next',
       }),
     );
     navigation.goBack();

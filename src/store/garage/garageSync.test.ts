@@ -91,7 +91,7 @@ it('keeps an edit that is made while the previous one is in flight', async () =>
 
 it('keeps a queued edit when a pull arrives', async () => {
   const { store } = startRuntime({
-    'GET /me/garage': () => ({ cars: [buildCar()], mods: [], wishItems: [] }),
+    'GET /me/garage': () => ({ cars: [buildCar()], mods: [], wishItems: [], photos: [] }),
   });
 
   store.dispatch(requestGaragePull());

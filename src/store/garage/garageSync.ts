@@ -1,26 +1,19 @@
+import { isTransientError, serializeApiError } from '../../services/api/apiError';
 import type { Garage } from '../../services/api/generated/endpoints';
+import { selectIsOnline } from '../deviceSlice';
 import { selectOutboxEntry, writeQueued } from '../outbox/outboxSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
-import { garageChanged, garagePulled } from './garageSlice';
-import {
-  isTombstone,
-  type GarageChange,
-  type GarageCollection,
-  type GarageWrite,
-} from './garageWrite';
-
-export const GARAGE_QUEUE = 'garage';
+import { pushChange } from './garagePush';
+import { removeOrphans } from './garageQueue';
+import { garagePulled, pullErrorChanged } from './garageSlice';
+import { GARAGE_QUEUE, type GarageWrite } from './garageWrite';
 
 const PULL_ID = 'garage-pull';
-const COLLECTION_PATHS: Record<GarageCollection, string> = {
-  cars: '/cars',
-  mods: '/mods',
-  wishItems: '/wish-items',
-};
 
 export function requestGaragePull(): AppThunk {
   return dispatch => {
+    dispatch(pullErrorChanged(null));
     dispatch(
       writeQueued({
         recordId: PULL_ID,
@@ -32,27 +25,32 @@ export function requestGaragePull(): AppThunk {
   };
 }
 
-export function selectIsPullQueued(state: RootState): boolean {
-  return selectOutboxEntry(state, PULL_ID) !== undefined;
+/** True from a request for a pull until its first attempt has ended. */
+export function selectIsPulling(state: RootState): boolean {
+  return (
+    selectIsOnline(state) &&
+    !state.garage.pullError &&
+    selectOutboxEntry(state, PULL_ID) !== undefined
+  );
+}
+
+function pullGarage(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    dispatch(garagePulled(await http.sendRequest<Garage>({ url: '/me/garage' })));
+    dispatch(removeOrphans());
+  };
 }
 
 export function sendGarageWrite(write: GarageWrite): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { http }) => {
-    if (write.kind === 'pullGarage') {
-      const garage = await http.sendRequest<Garage>({ url: '/me/garage' });
-      dispatch(garagePulled({ garage, queuedIds: getState().outbox.ids }));
-      return;
-    }
-
-    const { collection, version } = write;
-    const url = `${COLLECTION_PATHS[collection]}/${version.id}`;
-    const storedVersion = await http.sendRequest<GarageChange['version']>(
-      isTombstone(version)
-        ? { method: 'DELETE', url, params: { deletedAt: version.deletedAt } }
-        : { method: 'PUT', url, data: version },
-    );
-    if (selectOutboxEntry(getState(), version.id)?.write === write) {
-      dispatch(garageChanged({ collection, version: storedVersion }));
+  return async dispatch => {
+    try {
+      await dispatch(write.kind === 'pullGarage' ? pullGarage() : pushChange(write));
+    } catch (error) {
+      // A push that will be retried also holds back the pull behind it.
+      if (write.kind === 'pullGarage' || isTransientError(error)) {
+        dispatch(pullErrorChanged(serializeApiError(error)));
+      }
+      throw error;
     }
   };
 }

@@ -2,12 +2,15 @@ import { isTransientError, serializeApiError } from '../../services/api/apiError
 import type { Unsubscribe } from '../../utils/listeners';
 import type { AppStore } from '../store';
 import {
+  selectOutboxEntries,
   selectOutboxEntry,
   selectSendableEntries,
   writeRefused,
+  writeReleased,
   writesRemoved,
   type OutboxEntry,
 } from './outboxSlice';
+import type { OutboxWrite } from './outboxWrite';
 import { sendWrite } from './sendWrite';
 
 const INITIAL_BACKOFF_MS = 1000;
@@ -16,19 +19,20 @@ const MAX_BACKOFF_MS = 60_000;
 /** Sends queued writes whenever the phone is online, until the returned function is called. */
 export function startOutboxProcessor(store: AppStore): Unsubscribe {
   const sendingQueues = new Set<string>();
-  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  // By write, not by queue, so that a write which replaces a waiting one is sent at once.
+  const retryTimers = new Map<OutboxWrite, ReturnType<typeof setTimeout>>();
   const backoffsMs = new Map<string, number>();
   let wasSocketConnected = false;
   let isStopped = false;
 
-  function scheduleRetry(queue: string): void {
+  function scheduleRetry(queue: string, write: OutboxWrite): void {
     const backoffMs = backoffsMs.get(queue) ?? INITIAL_BACKOFF_MS;
     backoffsMs.set(queue, Math.min(backoffMs * 2, MAX_BACKOFF_MS));
     const timer = setTimeout(() => {
-      retryTimers.delete(queue);
+      retryTimers.delete(write);
       processQueues();
     }, backoffMs);
-    retryTimers.set(queue, timer);
+    retryTimers.set(write, timer);
   }
 
   function cancelRetryTimers(): void {
@@ -48,7 +52,7 @@ export function startOutboxProcessor(store: AppStore): Unsubscribe {
       }
     } catch (error) {
       if (isTransientError(error)) {
-        scheduleRetry(queue);
+        scheduleRetry(queue, write);
       } else if (isCurrent()) {
         store.dispatch(writeRefused({ recordId, error: serializeApiError(error) }));
       }
@@ -69,12 +73,15 @@ export function startOutboxProcessor(store: AppStore): Unsubscribe {
       return;
     }
     for (const entry of selectSendableEntries(state)) {
-      if (!sendingQueues.has(entry.queue) && !retryTimers.has(entry.queue)) {
+      if (!sendingQueues.has(entry.queue) && !retryTimers.has(entry.write)) {
         sendEntry(entry);
       }
     }
   }
 
+  for (const entry of selectOutboxEntries(store.getState()).filter(({ isHeld }) => isHeld)) {
+    store.dispatch(writeReleased(entry.recordId));
+  }
   const unsubscribe = store.subscribe(processQueues);
   processQueues();
 

@@ -16,6 +16,8 @@ export interface OutboxEntry {
   /** The entry waits while any of these records has an entry. */
   dependencyIds: string[];
   write: OutboxWrite;
+  /** The entry waits while the user can still undo it. A restart releases it. */
+  isHeld?: boolean;
   /** Set once the server has refused the write. */
   error?: ApiError;
 }
@@ -31,6 +33,16 @@ export const outboxSlice = createSlice({
       entryAdapter.removeOne(state, entry.recordId);
       entryAdapter.addOne(state, entry);
     },
+    writesQueued(state, { payload: entries }: PayloadAction<OutboxEntry[]>) {
+      entryAdapter.removeMany(
+        state,
+        entries.map(entry => entry.recordId),
+      );
+      entryAdapter.addMany(state, entries);
+    },
+    writeReleased(state, { payload: recordId }: PayloadAction<string>) {
+      entryAdapter.updateOne(state, { id: recordId, changes: { isHeld: false } });
+    },
     writeRefused(state, { payload }: PayloadAction<{ recordId: string; error: ApiError }>) {
       entryAdapter.updateOne(state, { id: payload.recordId, changes: { error: payload.error } });
     },
@@ -43,7 +55,14 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { writeQueued, writeRefused, writeRetried, writesRemoved } = outboxSlice.actions;
+export const {
+  writeQueued,
+  writesQueued,
+  writeReleased,
+  writeRefused,
+  writeRetried,
+  writesRemoved,
+} = outboxSlice.actions;
 
 export const { selectAll: selectOutboxEntries } = entryAdapter.getSelectors(
   (state: RootState) => state.outbox,
@@ -53,16 +72,19 @@ export function selectOutboxEntry(state: RootState, recordId: string): OutboxEnt
   return state.outbox.entities[recordId];
 }
 
-/** The first entry of each queue that is neither failed nor waiting for a dependency. */
-export const selectSendableEntries = createSelector([selectOutboxEntries], entries => {
+/** The entries that are not failed, held or waiting for a dependency. */
+export const selectUnblockedEntries = createSelector([selectOutboxEntries], entries => {
   const queuedIds = new Set(entries.map(entry => entry.recordId));
+  return entries.filter(
+    entry => !entry.error && !entry.isHeld && !entry.dependencyIds.some(id => queuedIds.has(id)),
+  );
+});
+
+/** The first unblocked entry of each queue. */
+export const selectSendableEntries = createSelector([selectUnblockedEntries], entries => {
   const entriesByQueue = new Map<string, OutboxEntry>();
   for (const entry of entries) {
-    if (
-      !entriesByQueue.has(entry.queue) &&
-      !entry.error &&
-      !entry.dependencyIds.some(id => queuedIds.has(id))
-    ) {
+    if (!entriesByQueue.has(entry.queue)) {
       entriesByQueue.set(entry.queue, entry);
     }
   }

@@ -3,8 +3,11 @@ import { buildNotBlockedSql, buildVisibilitySql } from '../../db/visibility.ts';
 import { createPage, getPageParameters, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { Car, CarSummary } from './garage.schemas.ts';
 
-const CAR_COLUMNS = `id, owner_id AS "ownerId", year, make, model, trim, body_style AS "bodyStyle",
-  paint, shows_prices AS "showsPrices", created_at AS "createdAt", updated_at AS "updatedAt"`;
+export const CAR_COLUMNS = `id, owner_id AS "ownerId", year, make, model, trim, body_style AS "bodyStyle",
+  paint, shows_prices AS "showsPrices", created_at AS "createdAt", updated_at AS "updatedAt",
+  ARRAY(SELECT url FROM garage_photos photo
+        WHERE photo.car_id = cars.id AND photo.mod_id IS NULL
+        ORDER BY photo.position, photo.id) AS "photoUrls"`;
 
 export async function selectOwnCars(db: Queryable, ownerId: string): Promise<Car[]> {
   const { rows } = await db.query<Car>(
@@ -27,7 +30,10 @@ export async function selectOwnCar(
 }
 
 /** Returns undefined if the id belongs to another user's car. */
-export async function upsertCar(db: Queryable, car: Car): Promise<Car | undefined> {
+export async function upsertCar(
+  db: Queryable,
+  car: Omit<Car, 'photoUrls'>,
+): Promise<Car | undefined> {
   const { rows } = await db.query<Car>(
     `INSERT INTO cars (id, owner_id, year, make, model, trim, body_style, paint, shows_prices,
                        updated_at, created_at)

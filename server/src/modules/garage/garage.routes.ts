@@ -4,26 +4,20 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { deleteCar, selectOwnCar } from './cars.queries.ts';
 import {
+  carDetailSchema,
   carInputSchema,
   carSchema,
   carSummaryPageSchema,
   deletionQuerySchema,
   garageSchema,
-  modInputSchema,
-  modSchema,
   tombstoneSchema,
-  wishItemInputSchema,
-  wishItemSchema,
 } from './garage.schemas.ts';
-import { getGarage, listUserCars, saveCar, saveMod, saveWishItem } from './garage.service.ts';
+import { getCarDetail, getGarage, listUserCars, saveCar } from './garage.service.ts';
 import { applyDeletion } from './lastWriteWins.ts';
-import { deleteMod, selectOwnMod } from './mods.queries.ts';
-import { deleteWishItem, selectOwnWishItem } from './wishItems.queries.ts';
+import { partRoutes } from './parts.routes.ts';
 
 const tags = ['Garage'];
 const carParams = z.object({ carId: idSchema });
-const modParams = z.object({ modId: idSchema });
-const wishItemParams = z.object({ wishItemId: idSchema });
 
 export const garageRoutes = [
   defineRoute({
@@ -46,6 +40,16 @@ export const garageRoutes = [
     response: carSummaryPageSchema,
     handle: ({ userId, params, query }, context) =>
       listUserCars(context, userId, params.userId, query),
+  }),
+  defineRoute({
+    operationId: 'getCar',
+    summary: 'Get a car with its log and wishlist, as the signed-in user may see them',
+    tags: [...tags, 'People'],
+    method: 'get',
+    path: '/cars/{carId}',
+    params: carParams,
+    response: carDetailSchema,
+    handle: ({ userId, params }, context) => getCarDetail(context, userId, params.carId),
   }),
   defineRoute({
     operationId: 'saveCar',
@@ -76,62 +80,5 @@ export const garageRoutes = [
         deleteRecord: deleteCar,
       }),
   }),
-  defineRoute({
-    operationId: 'saveMod',
-    summary: 'Create or replace a mod, unless a newer write is stored',
-    tags,
-    method: 'put',
-    path: '/mods/{modId}',
-    params: modParams,
-    body: modInputSchema,
-    response: z.union([modSchema, tombstoneSchema]),
-    handle: ({ userId, params, body }, context) =>
-      saveMod(context, userId, { ...body, id: params.modId }),
-  }),
-  defineRoute({
-    operationId: 'deleteMod',
-    summary: 'Delete a mod, unless a newer write is stored',
-    tags,
-    method: 'delete',
-    path: '/mods/{modId}',
-    params: modParams,
-    query: deletionQuerySchema,
-    response: z.union([modSchema, tombstoneSchema]),
-    handle: ({ userId, params, query }, context) =>
-      applyDeletion(context, {
-        ownerId: userId,
-        tombstone: { id: params.modId, ...query },
-        selectRecord: selectOwnMod,
-        deleteRecord: deleteMod,
-      }),
-  }),
-  defineRoute({
-    operationId: 'saveWishItem',
-    summary: 'Create or replace a wishlist item, unless a newer write is stored',
-    tags,
-    method: 'put',
-    path: '/wish-items/{wishItemId}',
-    params: wishItemParams,
-    body: wishItemInputSchema,
-    response: z.union([wishItemSchema, tombstoneSchema]),
-    handle: ({ userId, params, body }, context) =>
-      saveWishItem(context, userId, { ...body, id: params.wishItemId }),
-  }),
-  defineRoute({
-    operationId: 'deleteWishItem',
-    summary: 'Delete a wishlist item, unless a newer write is stored',
-    tags,
-    method: 'delete',
-    path: '/wish-items/{wishItemId}',
-    params: wishItemParams,
-    query: deletionQuerySchema,
-    response: z.union([wishItemSchema, tombstoneSchema]),
-    handle: ({ userId, params, query }, context) =>
-      applyDeletion(context, {
-        ownerId: userId,
-        tombstone: { id: params.wishItemId, ...query },
-        selectRecord: selectOwnWishItem,
-        deleteRecord: deleteWishItem,
-      }),
-  }),
+  ...partRoutes,
 ];

@@ -32,7 +32,14 @@ function getWriteTime(write: VersionedRecord | Tombstone): string {
   return 'deletedAt' in write ? write.deletedAt : write.updatedAt;
 }
 
-function assertNotAhead(write: VersionedRecord | Tombstone, now: Date): void {
+export function isNewerWrite(
+  incoming: VersionedRecord | Tombstone,
+  stored: VersionedRecord | Tombstone,
+): boolean {
+  return getWriteTime(incoming) > getWriteTime(stored);
+}
+
+export function assertNotAhead(write: VersionedRecord | Tombstone, now: Date): void {
   if (isAfter(getWriteTime(write), addMinutes(now, MAX_CLOCK_LEAD_MINUTES))) {
     const field = 'deletedAt' in write ? 'deletedAt' : 'updatedAt';
     throw new FieldError(
@@ -53,7 +60,7 @@ export function applyWrite<Stored extends VersionedRecord>(
     await lockUser(transaction, ownerId);
     const stored = await selectRecord(transaction, ownerId, incoming.id);
     const latest = stored ?? (await selectTombstone(transaction, ownerId, incoming.id));
-    if (latest && getWriteTime(latest) >= getWriteTime(incoming)) {
+    if (latest && !isNewerWrite(incoming, latest)) {
       return latest;
     }
     return apply(transaction, stored);

@@ -3,7 +3,7 @@ import { getOnlyRow } from '../../db/results.ts';
 import type { Mod } from './garage.schemas.ts';
 
 const MOD_COLUMNS = `mods.id, car_id AS "carId", name, category, price_cents AS "priceCents",
-  currency, date, notes, mods.updated_at AS "updatedAt"`;
+  currency, date, odometer_meters AS "odometerMeters", notes, mods.updated_at AS "updatedAt"`;
 
 export async function selectOwnMods(db: Queryable, ownerId: string): Promise<Mod[]> {
   const { rows } = await db.query<Mod>(
@@ -13,17 +13,25 @@ export async function selectOwnMods(db: Queryable, ownerId: string): Promise<Mod
   return rows;
 }
 
+export async function selectOwnModsById(
+  db: Queryable,
+  ownerId: string,
+  modIds: string[],
+): Promise<Mod[]> {
+  const { rows } = await db.query<Mod>(
+    `SELECT ${MOD_COLUMNS} FROM mods JOIN cars ON cars.id = car_id
+     WHERE owner_id = $1 AND mods.id = ANY ($2)`,
+    [ownerId, modIds],
+  );
+  return rows;
+}
+
 export async function selectOwnMod(
   db: Queryable,
   ownerId: string,
   modId: string,
 ): Promise<Mod | undefined> {
-  const { rows } = await db.query<Mod>(
-    `SELECT ${MOD_COLUMNS} FROM mods JOIN cars ON cars.id = car_id
-     WHERE owner_id = $1 AND mods.id = $2`,
-    [ownerId, modId],
-  );
-  return rows[0];
+  return (await selectOwnModsById(db, ownerId, [modId]))[0];
 }
 
 export async function selectModCount(db: Queryable, carId: string): Promise<number> {
@@ -33,29 +41,23 @@ export async function selectModCount(db: Queryable, carId: string): Promise<numb
   return getOnlyRow(result).count;
 }
 
-/** Returns undefined if the id belongs to a mod of another car. */
-export async function upsertMod(db: Queryable, mod: Mod): Promise<Mod | undefined> {
+/** The result omits each id that belongs to a mod of another car. */
+export async function upsertMods(db: Queryable, mods: Mod[]): Promise<Mod[]> {
   const { rows } = await db.query<Mod>(
-    `INSERT INTO mods (id, car_id, name, category, price_cents, currency, date, notes, updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `INSERT INTO mods (id, car_id, name, category, price_cents, currency, date, odometer_meters,
+                       notes, updated_at)
+     SELECT * FROM json_to_recordset($1) AS incoming (
+       id uuid, "carId" uuid, name text, category text, "priceCents" bigint, currency text,
+       date date, "odometerMeters" bigint, notes text, "updatedAt" timestamptz)
      ON CONFLICT (id) DO UPDATE
-       SET name = $3, category = $4, price_cents = $5, currency = $6, date = $7, notes = $8,
-           updated_at = $9
-       WHERE mods.car_id = $2
+       SET name = excluded.name, category = excluded.category, price_cents = excluded.price_cents,
+           currency = excluded.currency, date = excluded.date, notes = excluded.notes,
+           odometer_meters = excluded.odometer_meters, updated_at = excluded.updated_at
+       WHERE mods.car_id = excluded.car_id
      RETURNING ${MOD_COLUMNS}`,
-    [
-      mod.id,
-      mod.carId,
-      mod.name,
-      mod.category,
-      mod.priceCents,
-      mod.currency,
-      mod.date,
-      mod.notes,
-      mod.updatedAt,
-    ],
+    [JSON.stringify(mods)],
   );
-  return rows[0];
+  return rows;
 }
 
 export async function deleteMod(db: Queryable, modId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { getOnlyRow } from '../../db/results.ts';
 import type { WishItem } from './garage.schemas.ts';
 
 const WISH_ITEM_COLUMNS = `wish_items.id, car_id AS "carId", name, category,
-  est_price_cents AS "estPriceCents", currency, source, notes,
+  est_price_cents AS "estPriceCents", currency, source, priority, notes,
   wish_items.updated_at AS "updatedAt"`;
 
 export async function selectOwnWishItems(db: Queryable, ownerId: string): Promise<WishItem[]> {
@@ -39,11 +39,11 @@ export async function selectWishItemCount(db: Queryable, carId: string): Promise
 export async function upsertWishItem(db: Queryable, item: WishItem): Promise<WishItem | undefined> {
   const { rows } = await db.query<WishItem>(
     `INSERT INTO wish_items (id, car_id, name, category, est_price_cents, currency, source, notes,
-                             updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+                             updated_at, priority)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (id) DO UPDATE
        SET name = $3, category = $4, est_price_cents = $5, currency = $6, source = $7, notes = $8,
-           updated_at = $9
+           updated_at = $9, priority = $10
        WHERE wish_items.car_id = $2
      RETURNING ${WISH_ITEM_COLUMNS}`,
     [
@@ -56,6 +56,7 @@ export async function upsertWishItem(db: Queryable, item: WishItem): Promise<Wis
       item.source,
       item.notes,
       item.updatedAt,
+      item.priority,
     ],
   );
   return rows[0];
