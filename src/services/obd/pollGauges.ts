@@ -37,7 +37,7 @@ function planCycle(
 }
 
 /**
- * Reports all current values after each response until `signal` is aborted. Rejects with NO_DATA if
+ * Reports all current values after each cycle until `signal` is aborted. Rejects with NO_DATA if
  * the car stops answering, and with DISCONNECTED if the adapter does.
  */
 export async function pollGauges(
@@ -72,12 +72,11 @@ export async function pollGauges(
         throw new ObdError('NO_DATA', `no ECU answered for ${ECU_TIMEOUT_MS} ms`);
       }
       names.forEach(name => recordValue(name, sensorValues[name] ?? null));
-      onValues({ ...values });
     }
     if (readsBattery) {
       recordValue('batteryVolts', await session.readBatteryVolts());
-      onValues({ ...values });
     }
+    onValues({ ...values });
   }
 
   for (let cycleIndex = 0; !signal.aborted; cycleIndex += 1) {
