@@ -30,13 +30,19 @@ function SessionRoot() {
 }
 
 export function App({ services }: { services: PlatformServices }) {
-  const { SafeAreaProvider, crashReporter } = services;
+  const { SafeAreaProvider } = services;
+
+  function handleError(error: unknown): void {
+    services.crashReporter.reportError(error);
+    services.hideLaunchScreen();
+  }
+
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ErrorBoundary crashReporter={crashReporter}>
+            <ErrorBoundary onError={handleError}>
               <SessionRoot />
             </ErrorBoundary>
           </KeyboardProvider>

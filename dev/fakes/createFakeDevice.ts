@@ -11,6 +11,7 @@ import { FakeBackground } from './FakeBackground';
 import { FakeBluetooth } from './FakeBluetooth';
 import { FakeCamera } from './FakeCamera';
 import { FakeDocuments } from './FakeDocuments';
+import { FakeWidgets } from './FakeWidgets';
 
 /** The stand-ins that Jest and the preview share. Each adds its own views. */
 export function createFakeDevice(storageEntries: Record<string, string>) {
@@ -31,7 +32,9 @@ export function createFakeDevice(storageEntries: Record<string, string>) {
     notifier: new FakeNotifier(),
     push: new FakePush(),
     region: { currency: 'USD', usesMetricSystem: false },
+    hideLaunchScreen() {},
     secrets: createFakeSecrets(storageEntries),
     storage: createFakeStorage(storageEntries),
+    widgets: new FakeWidgets(),
   };
 }

@@ -1,9 +1,8 @@
 import { Component, type ReactNode } from 'react';
-import type { CrashReporter } from '../platform/device';
 import { EmptyState, Screen } from './ui';
 
 interface ErrorBoundaryProps {
-  crashReporter: CrashReporter;
+  onError(error: unknown): void;
   children: ReactNode;
 }
 
@@ -15,7 +14,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   }
 
   componentDidCatch(error: unknown): void {
-    this.props.crashReporter.reportError(error);
+    this.props.onError(error);
   }
 
   render(): ReactNode {

@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { useServices } from '../platform/services';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
 import { getLinkAction } from './deepLinks';
@@ -48,6 +49,7 @@ interface RootNavigatorProps {
 
 export function RootNavigator({ pendingUrl, onPendingUrlChange }: RootNavigatorProps) {
   const { colors, isDark } = useTheme();
+  const { hideLaunchScreen } = useServices();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const isSignedIn = useAppSelector(state => state.account.me !== null);
@@ -62,6 +64,11 @@ export function RootNavigator({ pendingUrl, onPendingUrlChange }: RootNavigatorP
     [isDark, colors],
   );
 
+  function handleReady(): void {
+    setIsReady(true);
+    hideLaunchScreen();
+  }
+
   useEffect(() => {
     if (pendingUrl && isReady && isMember) {
       const action = getLinkAction(pendingUrl);
@@ -73,11 +80,7 @@ export function RootNavigator({ pendingUrl, onPendingUrlChange }: RootNavigatorP
   }, [pendingUrl, isReady, isMember, navigationRef, onPendingUrlChange]);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={handleReady}>
       {isMember && <MemberEffects />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isSignedIn && signedOutScreens}

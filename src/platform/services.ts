@@ -19,6 +19,7 @@ import type { BackgroundService } from './background';
 import type { BluetoothService } from './bluetooth';
 import type { CameraService } from './camera';
 import type { DocumentsService } from './documents';
+import type { WidgetService } from './widgets';
 
 /** Every device capability that the app uses. An entry point chooses the implementations. */
 export interface PlatformServices {
@@ -40,8 +41,10 @@ export interface PlatformServices {
   notifier: Notifier;
   push: PushService;
   region: RegionSettings;
+  hideLaunchScreen(): void;
   secrets: SecretStorage;
   storage: KeyValueStorage;
+  widgets: WidgetService;
   map: MapComponents;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import BootSplash from 'react-native-bootsplash';
 import { getCurrencies, usesMetricSystem } from 'react-native-localize';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { PlatformServices } from '../services';
@@ -21,6 +22,7 @@ import { createBackground } from './background';
 import { createBluetooth } from './bluetooth';
 import { createCamera } from './camera';
 import { createDocuments } from './documents';
+import { widgets } from './widgets';
 
 interface BuildConfig {
   apiUrl?: string;
@@ -49,8 +51,10 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildConfig): Platfo
     notifier: createNotifier(),
     push: new SocketPushService(),
     region: { currency: getCurrencies()[0] ?? 'USD', usesMetricSystem: usesMetricSystem() },
+    hideLaunchScreen: () => BootSplash.hide({ fade: true }),
     secrets: keychainSecrets,
     storage: createAsyncStorage('hoodpin'),
+    widgets,
     map: nativeMap,
     DatePicker: NativeDatePicker,
     SafeAreaProvider,
