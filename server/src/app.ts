@@ -7,6 +7,8 @@ import { createRequestLogger } from './http/requestLogger.ts';
 import { createRouter } from './http/router.ts';
 import { LIMITS } from './limits.ts';
 import { importJwtKey } from './modules/auth/tokens.ts';
+import { startConvoyLoop } from './modules/cruises/convoyLoop.ts';
+import { PositionBuffer } from './modules/cruises/PositionBuffer.ts';
 import { clientEvents, routes } from './modules/index.ts';
 import { createMediaFileServer } from './modules/media/mediaFiles.ts';
 import { acceptConnections, createSocketServer } from './realtime/socketServer.ts';
@@ -23,6 +25,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
     ...dependencies,
     io: createSocketServer(httpServer, dependencies),
     jwtKey: await importJwtKey(dependencies.config.JWT_SECRET),
+    positionBuffer: new PositionBuffer(dependencies.db),
   };
 
   expressApp.set('etag', false);
@@ -37,5 +40,9 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   expressApp.use(handleError);
 
   acceptConnections(clientEvents, context);
+  httpServer.once('listening', () => {
+    const stopConvoyLoop = startConvoyLoop(context);
+    httpServer.once('close', stopConvoyLoop);
+  });
   return { httpServer, context };
 }

@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
+import type { PositionBuffer } from './modules/cruises/PositionBuffer.ts';
 import type { SocketServer } from './realtime/types.ts';
 import type { Mailer } from './integrations/mailer.ts';
 import type { AppleIdentity } from './integrations/appleIdentity.ts';
@@ -25,4 +26,5 @@ export interface AppDependencies {
 export interface AppContext extends AppDependencies {
   io: SocketServer;
   jwtKey: CryptoKey;
+  positionBuffer: PositionBuffer;
 }

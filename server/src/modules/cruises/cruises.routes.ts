@@ -1,3 +1,152 @@
-import type { Route } from '../../http/route.ts';
+import { pageQuerySchema } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import { selectPastCruises } from './cruises.queries.ts';
+import {
+  cruiseInputSchema,
+  cruiseInviteSchema,
+  cruiseParamsSchema,
+  cruiseSchema,
+  currentCruiseSchema,
+  inviteInputSchema,
+  memberParamsSchema,
+  pastCruisePageSchema,
+  sharingInputSchema,
+  sweepInputSchema,
+} from './cruises.schemas.ts';
+import {
+  assignSweep,
+  createCruise,
+  endCruise,
+  getCruise,
+  getCurrentCruise,
+  startCruise,
+} from './cruises.service.ts';
+import { getInvite, joinCruise, leaveCruise, removeMember, setSharing } from './members.service.ts';
 
-export const cruiseRoutes: Route[] = [];
+const tags = ['Cruises'];
+
+export const cruiseRoutes = [
+  defineRoute({
+    operationId: 'getCurrentCruise',
+    summary: 'Get the forming or active cruise that the caller is in',
+    tags,
+    method: 'get',
+    path: '/me/cruise',
+    response: currentCruiseSchema,
+    handle: async ({ userId }, context) => ({ cruise: await getCurrentCruise(context, userId) }),
+  }),
+  defineRoute({
+    operationId: 'listPastCruises',
+    summary: 'List the ended cruises that the caller drove in, newest first',
+    tags,
+    method: 'get',
+    path: '/me/past-cruises',
+    query: pageQuerySchema,
+    response: pastCruisePageSchema,
+    handle: ({ userId, query }, { db }) => selectPastCruises(db, userId, query),
+  }),
+  defineRoute({
+    operationId: 'createCruise',
+    summary: 'Create a cruise, with the caller as its lead',
+    tags,
+    method: 'post',
+    path: '/cruises',
+    body: cruiseInputSchema,
+    response: cruiseSchema,
+    status: 201,
+    handle: ({ userId, body }, context) => createCruise(context, userId, body),
+  }),
+  // A POST, because a code in the path would reach access logs.
+  defineRoute({
+    operationId: 'previewCruise',
+    summary: 'Get the cruise of an invite code without joining it',
+    tags: ['CruiseInvites'],
+    method: 'post',
+    path: '/cruises/preview',
+    body: inviteInputSchema,
+    response: cruiseInviteSchema,
+    handle: ({ userId, body }, context) => getInvite(context, userId, body.inviteCode),
+  }),
+  defineRoute({
+    operationId: 'joinCruise',
+    summary: 'Join a forming or active cruise',
+    tags,
+    method: 'post',
+    path: '/cruises/join',
+    body: inviteInputSchema,
+    response: cruiseSchema,
+    handle: ({ userId, body }, context) => joinCruise(context, userId, body.inviteCode),
+  }),
+  defineRoute({
+    operationId: 'getCruise',
+    summary: 'Get a cruise, as one of its members',
+    tags,
+    method: 'get',
+    path: '/cruises/{cruiseId}',
+    params: cruiseParamsSchema,
+    response: cruiseSchema,
+    handle: ({ userId, params }, context) => getCruise(context, userId, params.cruiseId),
+  }),
+  defineRoute({
+    operationId: 'startCruise',
+    summary: 'Start a cruise, as its lead',
+    tags,
+    method: 'post',
+    path: '/cruises/{cruiseId}/start',
+    params: cruiseParamsSchema,
+    response: cruiseSchema,
+    handle: ({ userId, params }, context) => startCruise(context, userId, params.cruiseId),
+  }),
+  defineRoute({
+    operationId: 'endCruise',
+    summary: 'End a cruise for every member, as its lead',
+    tags,
+    method: 'post',
+    path: '/cruises/{cruiseId}/end',
+    params: cruiseParamsSchema,
+    response: cruiseSchema,
+    handle: ({ userId, params }, context) => endCruise(context, userId, params.cruiseId),
+  }),
+  defineRoute({
+    operationId: 'leaveCruise',
+    summary: 'Leave a cruise',
+    tags,
+    method: 'post',
+    path: '/cruises/{cruiseId}/leave',
+    params: cruiseParamsSchema,
+    handle: ({ userId, params }, context) => leaveCruise(context, { ...params, userId }),
+  }),
+  defineRoute({
+    operationId: 'assignSweep',
+    summary: 'Assign or clear the sweep, as the lead',
+    tags,
+    method: 'put',
+    path: '/cruises/{cruiseId}/sweep',
+    params: cruiseParamsSchema,
+    body: sweepInputSchema,
+    response: cruiseSchema,
+    handle: ({ userId, params, body }, context) =>
+      assignSweep(context, userId, params.cruiseId, body.userId),
+  }),
+  defineRoute({
+    operationId: 'setCruiseSharing',
+    summary: "Pause or resume the sharing of the caller's position",
+    tags,
+    method: 'put',
+    path: '/cruises/{cruiseId}/sharing',
+    params: cruiseParamsSchema,
+    body: sharingInputSchema,
+    response: cruiseSchema,
+    handle: ({ userId, params, body }, context) =>
+      setSharing(context, { ...params, userId }, body.isPaused),
+  }),
+  defineRoute({
+    operationId: 'removeCruiseMember',
+    summary: 'Remove a member, who then cannot rejoin, as the lead',
+    tags,
+    method: 'delete',
+    path: '/cruises/{cruiseId}/members/{userId}',
+    params: memberParamsSchema,
+    handle: ({ userId, params }, context) => removeMember(context, userId, params),
+  }),
+];
