@@ -8,6 +8,7 @@ import { preferencesSlice } from './preferencesSlice';
 import { uploadsSlice } from './uploads/uploadsSlice';
 import { meetsSlice } from './meets/meetsSlice';
 import { messagesSlice } from './messages/messagesSlice';
+import { convoySlice } from './cruise/convoySlice';
 import { cruiseSlice } from './cruise/cruiseSlice';
 import { scannerSlice } from './scanner/scannerSlice';
 
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   meetsSlice,
   messagesSlice,
   cruiseSlice,
+  convoySlice,
   scannerSlice,
   outboxSlice,
   preferencesSlice,
