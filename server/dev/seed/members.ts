@@ -3,6 +3,7 @@ export const TEST_PASSWORD = 'hoodpin-dev';
 export const TEST_LOGINS = [
   { email: 'alex_sti@hoodpin.test', description: 'premium' },
   { email: 'sam_gti@hoodpin.test', description: 'free, two cars' },
+  { email: 'nina_r34@hoodpin.test', description: 'private, with follow requests' },
 ];
 
 export const MAIN_HANDLE = 'alex_sti';

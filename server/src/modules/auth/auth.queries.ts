@@ -1,5 +1,4 @@
 import type { Queryable } from '../../db/pool.ts';
-import { getOnlyRow } from '../../db/results.ts';
 
 /** The authenticated sender of a request or a socket event. */
 export interface Caller {
@@ -39,16 +38,18 @@ export async function selectPasswordHash(
   return rows[0];
 }
 
+/** Returns undefined if the account is suspended. */
 export async function insertSession(
   db: Queryable,
   session: { userId: string; refreshTokenHash: string; expiresAt: Date },
-): Promise<SessionRow> {
-  const result = await db.query<SessionRow>(
-    `INSERT INTO sessions (user_id, refresh_token_hash, expires_at) VALUES ($1, $2, $3)
+): Promise<SessionRow | undefined> {
+  const { rows } = await db.query<SessionRow>(
+    `INSERT INTO sessions (user_id, refresh_token_hash, expires_at)
+     SELECT id, $2, $3 FROM users WHERE id = $1 AND suspended_at IS NULL
      RETURNING id, user_id AS "userId"`,
     [session.userId, session.refreshTokenHash, session.expiresAt],
   );
-  return getOnlyRow(result);
+  return rows[0];
 }
 
 /** Keeps the presented token valid until its successor is used, so a lost response signs nobody out. */
@@ -84,6 +85,19 @@ export async function selectCaller(
 
 export async function deleteSession(db: Queryable, sessionId: string): Promise<void> {
   await db.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions(
+  db: Queryable,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id',
+    [userId, exceptSessionId],
+  );
+  return rows.map(row => row.id);
 }
 
 export async function deleteExpiredSessions(db: Queryable, now: Date): Promise<void> {

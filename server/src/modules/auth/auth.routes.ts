@@ -1,11 +1,16 @@
 import { defineRoute } from '../../http/route.ts';
+import { signInWithApple } from './apple.service.ts';
 import {
+  appleSignInSchema,
   credentialsSchema,
+  passwordResetSchema,
   refreshRequestSchema,
   registrationSchema,
+  resetRequestSchema,
   sessionSchema,
 } from './auth.schemas.ts';
 import { registerUser, signInUser } from './auth.service.ts';
+import { resetPassword, sendResetCode } from './passwords.service.ts';
 import { endSession, refreshSession } from './sessions.service.ts';
 
 const tags = ['Auth'];
@@ -33,6 +38,38 @@ export const authRoutes = [
     body: credentialsSchema,
     response: sessionSchema,
     handle: ({ body, request }, context) => signInUser(context, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'signInWithApple',
+    summary: 'Sign in, or create an account, with an Apple identity token',
+    tags,
+    method: 'post',
+    path: '/auth/apple',
+    access: 'public',
+    body: appleSignInSchema,
+    response: sessionSchema,
+    handle: ({ body }, context) => signInWithApple(context, body),
+  }),
+  defineRoute({
+    operationId: 'sendResetCode',
+    summary: 'Mail a reset code; the response is the same for an unknown email',
+    tags,
+    method: 'post',
+    path: '/auth/password-reset',
+    access: 'public',
+    body: resetRequestSchema,
+    handle: ({ body }, context) => sendResetCode(context, body.email),
+  }),
+  defineRoute({
+    operationId: 'resetPassword',
+    summary: 'Set a new password with a reset code, end every session and sign in',
+    tags,
+    method: 'post',
+    path: '/auth/password-reset/confirm',
+    access: 'public',
+    body: passwordResetSchema,
+    response: sessionSchema,
+    handle: ({ body }, context) => resetPassword(context, body),
   }),
   defineRoute({
     operationId: 'refreshSession',

@@ -5,6 +5,7 @@ import { getSessionRoom } from '../../realtime/rooms.ts';
 import { selectMe } from '../me/me.queries.ts';
 import {
   deleteSession,
+  deleteUserSessions,
   insertSession,
   selectCaller,
   updateRefreshToken,
@@ -37,6 +38,9 @@ export async function startSession(context: SessionContext, userId: string): Pro
     refreshTokenHash: hashToken(refreshToken),
     expiresAt: addDays(context.clock.now(), SESSION_IDLE_DAYS),
   });
+  if (!row) {
+    throw new HttpError(403, 'account_suspended', `user ${userId} is suspended`);
+  }
   return buildSession(context, row, refreshToken);
 }
 
@@ -61,6 +65,16 @@ export async function refreshSession(
 export async function endSession({ db, io }: AppContext, sessionId: string): Promise<void> {
   await deleteSession(db, sessionId);
   io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+}
+
+export async function endUserSessions(
+  { db, io }: AppContext,
+  userId: string,
+  { exceptSessionId }: { exceptSessionId?: string } = {},
+): Promise<void> {
+  for (const sessionId of await deleteUserSessions(db, userId, exceptSessionId)) {
+    io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+  }
 }
 
 export async function authenticateToken(

@@ -5,7 +5,7 @@ import type { HandleClaim, Me } from './me.schemas.ts';
 export async function selectMe(db: Queryable, userId: string): Promise<Me> {
   const result = await db.query<Me>(
     `SELECT id, email, handle, display_name AS "displayName", bio, avatar_url AS "avatarUrl",
-            home_city AS "homeCity",
+            password_hash IS NOT NULL AS "hasPassword", home_city AS "homeCity",
             CASE WHEN home_lat IS NOT NULL
               THEN json_build_object('lat', home_lat, 'lng', home_lng) END AS "homeLocation",
             is_private AS "isPrivate", livery_id AS "liveryId", premium_until AS "premiumUntil",
@@ -47,7 +47,8 @@ export async function updateHandle(
 export async function updateProfile(db: Queryable, me: Me): Promise<void> {
   await db.query(
     `UPDATE users
-     SET display_name = $2, bio = $3, is_private = $4, home_city = $5, home_lat = $6, home_lng = $7
+     SET display_name = $2, bio = $3, is_private = $4, home_city = $5, home_lat = $6, home_lng = $7,
+         avatar_url = $8
      WHERE id = $1`,
     [
       me.id,
@@ -57,6 +58,7 @@ export async function updateProfile(db: Queryable, me: Me): Promise<void> {
       me.homeCity,
       me.homeLocation?.lat,
       me.homeLocation?.lng,
+      me.avatarUrl,
     ],
   );
 }

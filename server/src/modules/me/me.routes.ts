@@ -18,8 +18,8 @@ export const meRoutes = [
   }),
   defineRoute({
     operationId: 'updateMe',
-    summary: 'Edit the profile',
-    tags,
+    summary: 'Edit the profile; going public accepts the pending follow requests',
+    tags: [...tags, 'People', 'Notifications'],
     method: 'patch',
     path: '/me',
     access: 'account',

@@ -7,11 +7,13 @@ import {
   nameSchema,
 } from '../../http/fields.ts';
 import { LIMITS } from '../../limits.ts';
+import { mediaUrlSchema } from '../media/media.schemas.ts';
 
 export const meSchema = z
   .object({
     id: idSchema,
     email: z.string().nullable(),
+    hasPassword: z.boolean(),
     handle: z.string().nullable(),
     displayName: z.string(),
     bio: z.string(),
@@ -52,6 +54,7 @@ export const profileChangesSchema = z
   .object({
     displayName: nameSchema,
     bio: createTextSchema(LIMITS.bioLength),
+    avatarUrl: mediaUrlSchema.nullable(),
     isPrivate: z.boolean(),
     homeCity: nameSchema.nullable(),
     homeLocation: coordinatesSchema.nullable(),

@@ -3,16 +3,18 @@ import { isConstraintViolation } from '../../db/results.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { roundCoordinates } from '../../geo.ts';
 import { FieldError } from '../../http/errors.ts';
+import { attachMedia } from '../media/media.service.ts';
+import { acceptAllFollowRequests } from '../people/follows.service.ts';
 import { lockUser, selectMe, updateHandle, updateProfile } from './me.queries.ts';
 import type { HandleClaim, Me, ProfileChanges } from './me.schemas.ts';
 
 export async function claimHandle(
-  { db }: AppContext,
+  context: AppContext,
   userId: string,
   claim: HandleClaim,
 ): Promise<Me> {
   try {
-    await updateHandle(db, userId, claim);
+    await updateHandle(context.db, userId, claim);
   } catch (error) {
     if (isConstraintViolation(error, 'users_handle_key')) {
       throw new FieldError(
@@ -24,22 +26,35 @@ export async function claimHandle(
     }
     throw error;
   }
-  return selectMe(db, userId);
+  if (claim.isPrivate === false) {
+    await acceptAllFollowRequests(context, userId);
+  }
+  return selectMe(context.db, userId);
 }
 
-export function editProfile(
-  { db }: AppContext,
+export async function editProfile(
+  context: AppContext,
   userId: string,
   changes: ProfileChanges,
 ): Promise<Me> {
-  return runTransaction(db, async transaction => {
+  await runTransaction(context.db, async transaction => {
     await lockUser(transaction, userId);
-    const merged = { ...(await selectMe(transaction, userId)), ...changes };
-    const me = {
-      ...merged,
-      homeLocation: merged.homeLocation && roundCoordinates(merged.homeLocation),
-    };
-    await updateProfile(transaction, me);
-    return me;
+    if (changes.avatarUrl) {
+      await attachMedia(transaction, {
+        url: changes.avatarUrl,
+        uploaderId: userId,
+        recordId: userId,
+        type: 'image',
+      });
+    }
+    const me = { ...(await selectMe(transaction, userId)), ...changes };
+    await updateProfile(transaction, {
+      ...me,
+      homeLocation: me.homeLocation && roundCoordinates(me.homeLocation),
+    });
   });
+  if (changes.isPrivate === false) {
+    await acceptAllFollowRequests(context, userId);
+  }
+  return selectMe(context.db, userId);
 }
