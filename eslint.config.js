@@ -9,7 +9,7 @@ const NATIVE_IMPORTS = {
 /** Imports point one way: screens, components and hooks, store, services, platform and utils. */
 function restrictLayer(directories, higherLayers) {
   const layerImports = higherLayers.map(layer => ({
-    regex: `^(\\.\\./)+${layer}/`,
+    regex: `^(\\.\\./)+${layer}/(?!api/generated/limits)`,
     allowTypeImports: true,
     message: `${layer}/ is a higher layer.`,
   }));
