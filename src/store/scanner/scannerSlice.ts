@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getCodeTitle, sortByUrgency } from '../../services/obd/codeTable';
-import { garageChanged } from '../garage/garageSlice';
-import { isTombstone } from '../garage/garageWrite';
+import { recordsSynced } from '../garage/garageSlice';
 
 const MAX_PAST_READING_COUNT = 50;
 
@@ -54,9 +53,11 @@ export const scannerSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(garageChanged, (state, { payload: { collection, version } }) => {
-      if (collection === 'cars' && isTombstone(version)) {
-        delete state.scansByCarId[version.id];
+    builder.addCase(recordsSynced, (state, { payload: serverStates }) => {
+      for (const { collection, id, record } of serverStates) {
+        if (collection === 'cars' && record === null) {
+          delete state.scansByCarId[id];
+        }
       }
     });
   },
