@@ -1,68 +1,88 @@
-import { useEffect, useState } from 'react';
-import { CarArtwork } from '../../components/artwork/CarArtwork';
-import { Glow } from '../../components/artwork/Gradients';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BenefitList } from '../../components/premium/BenefitList';
+import { BENEFITS } from '../../components/premium/benefits';
+import { LegalLinks } from '../../components/premium/LegalLinks';
+import { PlanCard } from '../../components/premium/PlanCard';
+import { PremiumHero } from '../../components/premium/PremiumHero';
 import {
+  BackButton,
   Banner,
-  Card,
+  Button,
   Column,
-  ListRow,
   Screen,
-  ScreenHeader,
   ScrollContent,
-  Skeleton,
   Text,
 } from '../../components/ui';
-import type { SubscriptionOffer } from '../../platform/billing';
-import { useServices } from '../../platform/services';
-import { radius, useTheme } from '../../theme';
-import { PAINTS } from '../../theme/garage';
+import { hasFreeTrial, usePlan } from '../../hooks/premium/usePlan';
+import { usePurchase } from '../../hooks/premium/usePurchase';
+import type { RootStackScreenProps } from '../../navigation/types';
+import { selectIsPremium } from '../../store/account/accountSlice';
+import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme';
 
-export function PaywallScreen() {
-  const { billing } = useServices();
-  const { colors } = useTheme();
-  const [offer, setOffer] = useState<SubscriptionOffer | null>();
+export function PaywallScreen({ navigation, route }: RootStackScreenProps<'Paywall'>) {
+  const { benefit } = route.params;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isPremium = useAppSelector(selectIsPremium);
+  const { planState, reloadPlan } = usePlan();
+  const { runningOperation, notice, runOperation } = usePurchase();
 
+  // Premium can also arrive without a tap, when a pending purchase is approved.
   useEffect(() => {
-    billing.getOffer().then(setOffer, () => setOffer(null));
-  }, [billing]);
+    if (isPremium && isFocused) {
+      navigation.goBack();
+    }
+  }, [isPremium, isFocused, navigation]);
 
   return (
     <Screen>
-      <ScreenHeader title="" backIcon="close" />
-      <ScrollContent>
-        <Column padding="sm">
-          <Glow color={colors.premiumFill} opacity={0.25} />
-          <CarArtwork bodyStyle="supercar" paint={PAINTS.Yellow} />
-        </Column>
+      <View style={styles.closeButton}>
+        <BackButton icon="close" />
+      </View>
+      <ScrollContent contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+        <PremiumHero />
         <Column gap="xs">
           <Text variant="overline" color="premium">
             Hoodpin Premium
           </Text>
           <Text role="heading" variant="title">
-            Room for the next project
+            {BENEFITS[benefit].headline}
           </Text>
+          <BenefitList firstBenefit={benefit} />
         </Column>
-        <ListRow
-          icon="car-sport"
-          iconColor="premium"
-          title="Unlimited garage"
-          subtitle="Free accounts keep two cars"
-        />
-        {offer === undefined && <Skeleton height={72} borderRadius={radius.card} />}
-        {offer === null && (
-          <Banner tone="neutral" message="Purchases are unavailable on this device." />
-        )}
-        {offer && (
-          <Card>
-            <Column padding="lg">
-              {offer.trialDays > 0 && <Text variant="bodyStrong">{offer.trialDays} days free</Text>}
-              <Text variant="caption" color="textMuted">
-                {offer.priceLabel} a month. Cancel anytime.
-              </Text>
-            </Column>
-          </Card>
-        )}
+        <PlanCard planState={planState} onRetry={reloadPlan} />
+        {notice && <Banner {...notice} />}
+        <Column style={styles.actions}>
+          {planState.status === 'ready' && (
+            <Button
+              variant="premium"
+              label={hasFreeTrial(planState.plan) ? 'Start free trial' : 'Subscribe'}
+              isLoading={runningOperation === 'purchase'}
+              onPress={() => runOperation('purchase')}
+            />
+          )}
+          {planState.status !== 'unavailable' && (
+            <Button
+              variant="link"
+              isCompact
+              label="Restore purchase"
+              isLoading={runningOperation === 'restore'}
+              onPress={() => runOperation('restore')}
+            />
+          )}
+          <LegalLinks />
+        </Column>
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  closeButton: { position: 'absolute', top: spacing.sm, left: spacing.lg, zIndex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: 52 },
+  actions: { marginTop: 'auto' },
+});
