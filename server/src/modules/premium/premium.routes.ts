@@ -13,13 +13,14 @@ import {
   submitEntitlement,
 } from './premium.service.ts';
 
-const tags = ['Me'];
+/** Premium and the livery also show on the user's profile. */
+const profileTags = ['Me', 'People'];
 
 export const premiumRoutes = [
   defineRoute({
     operationId: 'getSubscription',
     summary: 'Get whether purchases are possible and the trial has been used',
-    tags,
+    tags: ['Me'],
     method: 'get',
     path: '/me/subscription',
     response: subscriptionSchema,
@@ -28,7 +29,7 @@ export const premiumRoutes = [
   defineRoute({
     operationId: 'submitEntitlement',
     summary: "Verify the store's signed transaction and update premiumUntil",
-    tags,
+    tags: profileTags,
     method: 'put',
     path: '/me/entitlement',
     body: entitlementInputSchema,
@@ -39,7 +40,7 @@ export const premiumRoutes = [
   defineRoute({
     operationId: 'setLivery',
     summary: 'Choose a profile livery (premium), or remove it',
-    tags,
+    tags: profileTags,
     method: 'put',
     path: '/me/livery',
     body: liveryChoiceSchema,
