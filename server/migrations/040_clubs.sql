@@ -1,5 +1,7 @@
 -- Up Migration
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 CREATE TABLE clubs (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
@@ -12,6 +14,7 @@ CREATE TABLE clubs (
 );
 CREATE INDEX ON clubs (admin_id);
 CREATE INDEX ON clubs (member_count, id);
+CREATE INDEX ON clubs USING gin ((name || ' ' || description) gin_trgm_ops);
 
 -- The admin has a row too. created_at is the time of the request, then of the approval.
 CREATE TABLE club_members (
@@ -22,7 +25,7 @@ CREATE TABLE club_members (
   PRIMARY KEY (club_id, user_id)
 );
 CREATE INDEX ON club_members (club_id, status, created_at, user_id);
-CREATE INDEX ON club_members (user_id, created_at, club_id);
+CREATE INDEX ON club_members (user_id);
 
 -- A trigger maintains the count, so that it also follows cascading deletes.
 CREATE FUNCTION update_club_member_count() RETURNS trigger LANGUAGE plpgsql AS $$
