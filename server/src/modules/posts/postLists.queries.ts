@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/pool.ts';
 import { buildNotBlockedSql, buildVisibilitySql } from '../../db/visibility.ts';
 import { createPage, getPageParameters, type Page, type PageQuery } from '../../http/pagination.ts';
-import { buildPostsSql, buildPostVisibilitySql } from './posts.queries.ts';
+import { buildPostVisibilitySql, selectExpandedPosts } from './posts.queries.ts';
 import type { Post } from './posts.schemas.ts';
 
 // The parameters of each statement are $1 viewer id, $2 current time, $3 and $4 cursor, $5 row count.
@@ -61,11 +61,13 @@ export async function selectFeed(
   query: PageQuery,
   now: Date,
 ): Promise<Page<Post>> {
-  const { rows } = await db.query<Post>(
-    buildPostsSql(`SELECT * FROM posts WHERE id = ANY (ARRAY(${FEED_IDS_SQL}))`),
-    [viewerId, now, ...getPageParameters(query)],
-  );
-  return createPostPage(rows, query);
+  const rowsSql = `SELECT * FROM posts WHERE id = ANY (ARRAY(${FEED_IDS_SQL}))`;
+  const posts = await selectExpandedPosts(db, rowsSql, [
+    viewerId,
+    now,
+    ...getPageParameters(query),
+  ]);
+  return createPostPage(posts, query);
 }
 
 /** Returns the visible posts of one author, club or meet. */
@@ -76,13 +78,14 @@ export async function selectPosts(
   now: Date,
 ): Promise<Page<Post>> {
   const condition = `posts.${query.column} = $6 AND ${buildPostVisibilitySql('$1')}`;
-  const { rows } = await db.query<Post>(buildPostsSql(buildNewestPostsSql('*', condition)), [
+  const rowsSql = buildNewestPostsSql('*', condition);
+  const posts = await selectExpandedPosts(db, rowsSql, [
     viewerId,
     now,
     ...getPageParameters(query),
     query.id,
   ]);
-  return createPostPage(rows, query);
+  return createPostPage(posts, query);
 }
 
 /** False if the user does not exist, or if either user has blocked the other. */

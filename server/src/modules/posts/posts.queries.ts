@@ -2,6 +2,7 @@ import type { Queryable } from '../../db/pool.ts';
 import { buildVisibilitySql } from '../../db/visibility.ts';
 import { buildIsClubMemberSql } from '../clubs/clubMembers.queries.ts';
 import { buildMeetSummaryColumnsSql, buildMeetVisibilitySql } from '../meets/meets.queries.ts';
+import { meetSummarySchema } from '../meets/meets.schemas.ts';
 import type { Post } from './posts.schemas.ts';
 
 export type PostRow = Pick<Post, 'id' | 'authorId' | 'kind' | 'text'> &
@@ -15,8 +16,7 @@ export function buildPostVisibilitySql(viewerId: string): string {
       OR (SELECT NOT is_private FROM clubs WHERE clubs.id = posts.club_id)))`;
 }
 
-/** Expands the rows that `rowsSql` selects from `posts` into Posts, for viewer $1 at time $2. */
-export function buildPostsSql(rowsSql: string): string {
+function buildPostsSql(rowsSql: string): string {
   return `
     SELECT posts.id, posts.kind, posts.text, posts.created_at AS "createdAt",
            posts.like_count AS "likeCount", posts.comment_count AS "commentCount",
@@ -40,17 +40,26 @@ export function buildPostsSql(rowsSql: string): string {
     ORDER BY posts.created_at DESC, posts.id DESC`;
 }
 
+/** Expands the rows that `rowsSql` selects from `posts` into Posts, for viewer $1 at time $2. */
+export async function selectExpandedPosts(
+  db: Queryable,
+  rowsSql: string,
+  parameters: [viewerId: string, now: Date, ...unknown[]],
+): Promise<Post[]> {
+  const { rows } = await db.query<Post>(buildPostsSql(rowsSql), parameters);
+  // to_json writes an instant in the session's time zone. The schema converts it to UTC.
+  return rows.map(post => ({ ...post, meet: post.meet && meetSummarySchema.parse(post.meet) }));
+}
+
 export async function selectVisiblePost(
   db: Queryable,
   viewerId: string,
   postId: string,
   now: Date,
 ): Promise<Post | undefined> {
-  const { rows } = await db.query<Post>(
-    buildPostsSql(`SELECT * FROM posts WHERE id = $3 AND ${buildPostVisibilitySql('$1')}`),
-    [viewerId, now, postId],
-  );
-  return rows[0];
+  const rowsSql = `SELECT * FROM posts WHERE id = $3 AND ${buildPostVisibilitySql('$1')}`;
+  const [post] = await selectExpandedPosts(db, rowsSql, [viewerId, now, postId]);
+  return post;
 }
 
 /** Returns false if a post with this id exists. A car or meet that was just deleted is not linked. */
