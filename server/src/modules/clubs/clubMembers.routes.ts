@@ -18,7 +18,7 @@ import {
 const tags = ['Clubs'];
 
 /** The caller's own membership also decides their feed and their thread list. */
-export const MEMBERSHIP_TAGS = ['Clubs', 'Posts', 'Threads'];
+export const MEMBERSHIP_TAGS = ['Clubs', 'Posts', 'Threads', 'Inbox'];
 
 export const clubMemberRoutes = [
   defineRoute({

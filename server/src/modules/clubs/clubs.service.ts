@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { createClubThread, syncClubThreadRoom } from '../messages/clubThreads.service.ts';
+import {
+  createClubThread,
+  getClubThreadId,
+  syncClubThreadRoom,
+} from '../messages/clubThreads.service.ts';
+import { getThreadRoom } from '../messages/threadRooms.ts';
 import { getAdministeredClub, getClub } from './clubAccess.service.ts';
 import { addClubMember } from './clubMembers.service.ts';
 import { deleteClub, insertClub, updateClub, type ClubRow } from './clubs.queries.ts';
@@ -50,9 +55,15 @@ export function editClub(
   });
 }
 
-export function removeClub({ db }: AppContext, userId: string, clubId: string): Promise<void> {
-  return runTransaction(db, async transaction => {
+export async function removeClub(
+  { db, io }: AppContext,
+  userId: string,
+  clubId: string,
+): Promise<void> {
+  const threadId = await getClubThreadId(db, clubId);
+  await runTransaction(db, async transaction => {
     const club = await getAdministeredClub(transaction, userId, clubId);
     await deleteClub(transaction, club.id);
   });
+  io.to(getThreadRoom(threadId)).emit('thread:removed', { threadId });
 }

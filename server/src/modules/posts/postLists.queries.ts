@@ -87,16 +87,3 @@ export async function selectPosts(
   ]);
   return createPostPage(posts, query);
 }
-
-/** False if the user does not exist, or if either user has blocked the other. */
-export async function selectIsAuthorVisible(
-  db: Queryable,
-  viewerId: string,
-  authorId: string,
-): Promise<boolean> {
-  const { rowCount } = await db.query(
-    `SELECT FROM users WHERE id = $2 AND ${buildNotBlockedSql('$1', 'users.id')}`,
-    [viewerId, authorId],
-  );
-  return rowCount === 1;
-}

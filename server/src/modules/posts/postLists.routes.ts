@@ -2,9 +2,10 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { clubParamsSchema } from '../clubs/clubs.schemas.ts';
 import { meetParamsSchema } from '../meets/meets.schemas.ts';
+import { userParamsSchema } from '../people/people.schemas.ts';
 import { selectFeed } from './postLists.queries.ts';
 import { listClubPosts, listMeetPosts, listUserPosts } from './postLists.service.ts';
-import { authorParamsSchema, postPageSchema } from './posts.schemas.ts';
+import { postPageSchema } from './posts.schemas.ts';
 
 const postListOptions = {
   tags: ['Posts'],
@@ -26,7 +27,7 @@ export const postListRoutes = [
     operationId: 'listUserPosts',
     summary: "List a user's posts, newest first",
     path: '/users/{userId}/posts',
-    params: authorParamsSchema,
+    params: userParamsSchema,
     handle: ({ userId, params, query }, context) =>
       listUserPosts(context, userId, params.userId, query),
   }),

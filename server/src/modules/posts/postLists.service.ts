@@ -1,9 +1,9 @@
 import type { AppContext } from '../../context.ts';
-import { NotFoundError } from '../../http/errors.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { getReadableClub } from '../clubs/clubAccess.service.ts';
 import { getMeet } from '../meets/meets.service.ts';
-import { selectIsAuthorVisible, selectPosts } from './postLists.queries.ts';
+import { getProfileAccess } from '../people/people.service.ts';
+import { selectPosts } from './postLists.queries.ts';
 import type { Post } from './posts.schemas.ts';
 
 export async function listUserPosts(
@@ -12,8 +12,9 @@ export async function listUserPosts(
   authorId: string,
   query: PageQuery,
 ): Promise<Page<Post>> {
-  if (!(await selectIsAuthorVisible(db, viewerId, authorId))) {
-    throw new NotFoundError('user', authorId);
+  const { isLocked } = await getProfileAccess(db, viewerId, authorId);
+  if (isLocked) {
+    return { items: [], nextCursor: null };
   }
   return selectPosts(db, viewerId, { ...query, column: 'author_id', id: authorId }, clock.now());
 }

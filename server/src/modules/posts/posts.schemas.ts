@@ -10,7 +10,6 @@ import { meetSummarySchema } from '../meets/meets.schemas.ts';
 const postKindSchema = z.enum(['build_update', 'meet_recap', 'general']).meta({ id: 'PostKind' });
 
 export const postParamsSchema = z.object({ postId: idSchema });
-export const authorParamsSchema = z.object({ userId: idSchema });
 export const commentParamsSchema = postParamsSchema.extend({ commentId: idSchema });
 
 const attachmentsSchema = z
