@@ -23,11 +23,9 @@ it('returns no items when the user cancels', async () => {
 });
 
 it('maps a video asset', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValueOnce({
-      assets: [{ uri: 'file:///a.mp4', width: 16, height: 9, fileSize: 500, duration: 30 }],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({
+    assets: [{ uri: 'file:///a.mp4', width: 16, height: 9, fileSize: 500, duration: 30 }],
+  });
 
   expect(await mediaPicker.pickMedia({ ...options, type: 'video' })).toEqual([
     {
