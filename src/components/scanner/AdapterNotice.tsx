@@ -39,7 +39,7 @@ export function AdapterNotice({ children, ...content }: NoticeContent & { childr
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  text: { width: '100%', maxWidth: 320 },
+  text: { width: '100%', maxWidth: 320, marginBottom: spacing.sm },
   // Reserves two buttons' height, so that the artwork stays in position from state to state.
-  actions: { minHeight: 100, marginTop: spacing.xs },
+  actions: { minHeight: 100 },
 });

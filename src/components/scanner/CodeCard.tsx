@@ -5,6 +5,7 @@ import { CODE_TABLE, type CodeExplanation, type Urgency } from '../../services/o
 import type { DtcReading } from '../../store/scanner/scannerSlice';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Badge, Banner, Card, Column, Row, Skeleton, Text } from '../ui';
+import { formatCodeTitle, mentionsBank } from './codeText';
 
 const URGENCY_BADGES: Record<Urgency, ComponentProps<typeof Badge>> = {
   low: { label: 'OK to drive', tone: 'success', icon: 'checkmark-circle' },
@@ -18,6 +19,11 @@ function BundledExplanation({ explanation }: { explanation: CodeExplanation }) {
   return (
     <>
       <Text color="textMuted">{explanation.meaning}</Text>
+      {mentionsBank(explanation.title) && (
+        <Text variant="caption" color="textMuted">
+          Bank 1 is the side of the engine with cylinder 1, and bank 2 is the other side.
+        </Text>
+      )}
       <Column gap="xs" style={styles.footer}>
         <Text variant="overline" color="textMuted">
           Usual causes
@@ -59,8 +65,7 @@ function AiExplanation({ code }: { code: string }) {
       <Text color="textMuted">{text}</Text>
       <Column style={styles.footer}>
         <Text variant="caption" color="textMuted">
-          This code can mean different things on different makes. Check your service manual before
-          buying parts.
+          AI can be wrong, and codes vary by make. Check your service manual before buying parts.
         </Text>
       </Column>
     </>
@@ -83,7 +88,7 @@ export function CodeCard({ reading }: { reading: DtcReading }) {
           )}
         </Row>
         <Text role="heading" variant="section">
-          {reading.description}
+          {formatCodeTitle(reading.description)}
         </Text>
         {explanation ? (
           <BundledExplanation explanation={explanation} />

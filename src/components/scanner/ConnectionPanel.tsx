@@ -38,7 +38,7 @@ export function ConnectionPanel({ bluetoothState, connection }: ConnectionPanelP
         title={`Connecting to ${getDeviceName(state.device)}`}
         message="Keep the ignition on. Older cars can take up to half a minute to answer."
       >
-        <Button variant="neutral" label="Cancel" onPress={disconnectAdapter} />
+        <Button variant="secondary" label="Cancel" onPress={disconnectAdapter} />
       </AdapterNotice>
     );
   }

@@ -5,6 +5,7 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { formatTime } from '../../utils/time';
 import { Button, Card, Column, IconCircle, ListRow, RowGroup, Text } from '../ui';
 import { CodeCard } from './CodeCard';
+import { formatCodeTitle } from './codeText';
 
 function formatReadDate(readAt: string): string {
   return formatDate(readAt, { month: 'short', day: 'numeric', year: 'numeric' });
@@ -30,7 +31,7 @@ function PastReadings({ readings }: { readings: DtcReading[] }) {
       {readings.map(({ code, description, readAt }) => (
         <ListRow
           key={code}
-          title={description}
+          title={formatCodeTitle(description)}
           subtitle={`Last seen ${formatReadDate(readAt)}`}
           trailing={
             <Text variant="figureSmall" color="textMuted">
@@ -58,7 +59,7 @@ export function ScanResult({ scan }: { scan: CarScan }) {
               No trouble codes
             </Text>
             <Text color="textMuted" align="center">
-              The car has no check-engine codes stored.
+              The car has no faults stored.
             </Text>
             <Text variant="caption" color="textMuted" align="center">
               {readAtText}

@@ -42,14 +42,13 @@ export const FAILURE_NOTICES: Record<ConnectionFailure, NoticeContent> = {
     iconColor: 'warning',
     title: 'Not an OBD2 adapter',
     message:
-      "This device didn't answer like an ELM327 adapter. If it is one, unplug it and plug it back in.",
+      "It didn't answer like an ELM327 adapter. If it is one, unplug it and plug it back in.",
   },
   ignitionOff: {
     icon: 'key',
     iconColor: 'warning',
     title: 'Turn the ignition on',
-    message:
-      "The adapter works, but the car isn't answering. Turn the ignition on or start the engine.",
+    message: "The adapter works, but the car isn't answering. The engine can stay off.",
   },
   disconnected: {
     icon: 'unlink',
