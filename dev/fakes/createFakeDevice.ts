@@ -33,6 +33,7 @@ export function createFakeDevice(storageEntries: Record<string, string>) {
     push: new FakePush(),
     region: { currency: 'USD', usesMetricSystem: false },
     hideLaunchScreen() {},
+    setAppearance() {},
     secrets: createFakeSecrets(storageEntries),
     storage: createFakeStorage(storageEntries),
     widgets: new FakeWidgets(),

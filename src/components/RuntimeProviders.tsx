@@ -1,7 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
 import { RuntimeContext } from '../hooks/useRuntime';
+import { useServices } from '../platform/services';
 import { useAppSelector } from '../store/hooks';
 import type { Runtime } from '../store/runtime';
 import { darkTheme, lightTheme, ThemeContext } from '../theme';
@@ -9,9 +10,13 @@ import { DialogProvider } from './ui/DialogProvider';
 import { ToastProvider } from './ui/ToastProvider';
 
 function ThemeProvider({ children }: PropsWithChildren) {
+  const { setAppearance } = useServices();
   const systemScheme = useColorScheme();
   const appearance = useAppSelector(state => state.preferences.appearance);
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  useEffect(() => setAppearance(appearance), [setAppearance, appearance]);
+
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

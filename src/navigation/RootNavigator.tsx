@@ -7,7 +7,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../platform/services';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
-import { getLinkAction } from './deepLinks';
+import { buildAppLink } from '../utils/appLinks';
+import { getLinkAction, getRoutePath } from './deepLinks';
 import { MemberEffects } from './MemberEffects';
 import { onboardingScreens, signedOutScreens } from './routes/authRoutes';
 import { garageScreens } from './routes/garageRoutes';
@@ -72,7 +73,10 @@ export function RootNavigator({ pendingUrl, onPendingUrlChange }: RootNavigatorP
   useEffect(() => {
     if (pendingUrl && isReady && isMember) {
       const action = getLinkAction(pendingUrl);
-      if (action) {
+      const currentRoute = navigationRef.getCurrentRoute();
+      const isAlreadyOpen =
+        currentRoute && buildAppLink(getRoutePath(currentRoute) ?? '') === pendingUrl;
+      if (action && !isAlreadyOpen) {
         navigationRef.dispatch(action);
       }
       onPendingUrlChange(null);

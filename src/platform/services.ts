@@ -42,6 +42,8 @@ export interface PlatformServices {
   push: PushService;
   region: RegionSettings;
   hideLaunchScreen(): void;
+  /** Applies the user's choice to what the system draws: pickers, share sheets and system bars. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   secrets: SecretStorage;
   storage: KeyValueStorage;
   widgets: WidgetService;

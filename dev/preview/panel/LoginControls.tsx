@@ -14,6 +14,7 @@ export function LoginControls() {
     <PanelSection title="Test logins">
       <button onClick={() => signInAs(TEST_LOGINS.premium)}>Alex (premium)</button>
       <button onClick={() => signInAs(TEST_LOGINS.free)}>Sam (free, two cars)</button>
+      <button onClick={() => signInAs(TEST_LOGINS.private)}>Nina (private)</button>
     </PanelSection>
   );
 }

@@ -6,7 +6,12 @@ import { getSeedUserId } from '../../dev/seed/seedContext.ts';
 import { TestUser } from '../support/clients.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { context, db } from '../support/testServer.ts';
-import { createInputArbitrary, openApiDocument, type JsonSchema, type KnownIds } from './inputArbitraries.ts';
+import {
+  createInputArbitrary,
+  openApiDocument,
+  type JsonSchema,
+  type KnownIds,
+} from './inputArbitraries.ts';
 
 interface Operation {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -15,7 +20,11 @@ interface Operation {
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
 
-const PROPERTY_OPTIONS = { seed: Number(process.env.PROPERTY_SEED ?? 1), numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 25), endOnFailure: true };
+const PROPERTY_OPTIONS = {
+  seed: Number(process.env.PROPERTY_SEED ?? 1),
+  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 25),
+  endOnFailure: true,
+};
 
 const ID_QUERIES = {
   userId: 'SELECT id FROM users WHERE id <> $1 UNION ALL SELECT $1',
@@ -31,8 +40,16 @@ const ID_QUERIES = {
 
 /** Deletions run last, the longest path first, so that every other operation still finds its records. */
 const operations = Object.entries<Record<string, Operation>>(openApiDocument.paths)
-  .flatMap(([path, methods]) => Object.entries(methods).map(([method, operation]) => ({ ...operation, method, path }) as Operation))
-  .sort((a, b) => Number(a.method === 'delete') - Number(b.method === 'delete') || b.path.length - a.path.length);
+  .flatMap(([path, methods]) =>
+    Object.entries(methods).map(
+      ([method, operation]) => ({ ...operation, method, path }) as Operation,
+    ),
+  )
+  .sort(
+    (a, b) =>
+      Number(a.method === 'delete') - Number(b.method === 'delete') ||
+      b.path.length - a.path.length,
+  );
 
 const user = new TestUser(getSeedUserId(MAIN_HANDLE), MAIN_HANDLE);
 const knownIds: KnownIds = {};
@@ -43,14 +60,19 @@ function createRequestArbitrary({ parameters, requestBody }: Operation) {
     return required ? value : fc.option(value, { nil: undefined, freq: 2 });
   });
   const bodySchema = requestBody?.content['application/json']?.schema ?? {};
-  return fc.record({ values: fc.tuple(...parameterValues), body: createInputArbitrary(bodySchema, knownIds) });
+  return fc.record({
+    values: fc.tuple(...parameterValues),
+    body: createInputArbitrary(bodySchema, knownIds),
+  });
 }
 
 function buildUrl({ path, parameters }: Operation, values: unknown[]): string {
   let url = `${path}?`;
   for (const [index, { name, in: location }] of parameters.entries()) {
     const value = values[index];
-    const text = encodeURIComponent((typeof value === 'string' ? value : String(JSON.stringify(value))).toWellFormed());
+    const text = encodeURIComponent(
+      (typeof value === 'string' ? value : String(JSON.stringify(value))).toWellFormed(),
+    );
     if (location === 'path') {
       url = url.replace(`{${name}}`, text);
     } else if (value !== undefined) {
@@ -75,7 +97,9 @@ beforeEach(async () => {
 
 afterAll(() => vi.useRealTimers());
 
-it.each(Object.entries<JsonSchema>(openApiDocument.components.schemas.ClientEventPayloads.properties))('acknowledges any payload of %s without an internal error', async (eventName, schema) => {
+it.each(
+  Object.entries<JsonSchema>(openApiDocument.components.schemas.ClientEventPayloads.properties),
+)('acknowledges any payload of %s without an internal error', async (eventName, schema) => {
   const socket = await connectSocket(user);
   const property = fc.asyncProperty(createInputArbitrary(schema, knownIds), async payload => {
     const result = await socket.emitWithAck(eventName, payload);
@@ -86,14 +110,22 @@ it.each(Object.entries<JsonSchema>(openApiDocument.components.schemas.ClientEven
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it.each(operations)('answers any input to $method $path without an internal error', async operation => {
-  const property = fc.asyncProperty(createRequestArbitrary(operation), async ({ values, body }) => {
-    const request = user.createRequest(operation.method, buildUrl(operation, values));
+it.each(operations)(
+  'answers any input to $operationId without an internal error',
+  async operation => {
+    const property = fc.asyncProperty(
+      createRequestArbitrary(operation),
+      async ({ values, body }) => {
+        const request = user.createRequest(operation.method, buildUrl(operation, values));
 
-    const response = await (operation.requestBody ? request.type('json').send(JSON.stringify(body)) : request);
+        const response = await (operation.requestBody
+          ? request.type('json').send(JSON.stringify(body))
+          : request);
 
-    expect(response.status).toBeLessThan(500);
-  });
+        expect(response.status).toBeLessThan(500);
+      },
+    );
 
-  await fc.assert(property, PROPERTY_OPTIONS);
-});
+    await fc.assert(property, PROPERTY_OPTIONS);
+  },
+);

@@ -15,6 +15,7 @@ import { ActionBar, Screen } from './Screen';
 interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
   submitLabel: string;
+  submitVariant?: 'primary' | 'destructive';
   form: UseFormReturn<Values, unknown, Output>;
   /** Saves, then navigates. If it rejects, the error is shown and the draft is kept. */
   onSubmit(values: Output): void | Promise<void>;
@@ -26,6 +27,7 @@ interface FormScreenProps<Values extends FieldValues, Output> {
 export function FormScreen<Values extends FieldValues, Output>({
   title,
   submitLabel,
+  submitVariant,
   form,
   onSubmit,
   headerActions,
@@ -71,7 +73,12 @@ export function FormScreen<Values extends FieldValues, Output>({
       >
         <ActionBar>
           {formError ? <Banner tone="danger" message={formError} /> : null}
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+          <Button
+            variant={submitVariant}
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </ActionBar>
       </KeyboardStickyView>
     </Screen>

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -28,6 +28,7 @@ export function usePagedItems<Item>({ currentData, error }: PagedQuery<Item>): I
 }
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
   emptyState: ReactElement;
   skeleton?: ReactElement;

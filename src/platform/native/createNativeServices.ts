@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getCurrencies, usesMetricSystem } from 'react-native-localize';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -52,6 +53,8 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildConfig): Platfo
     push: new SocketPushService(),
     region: { currency: getCurrencies()[0] ?? 'USD', usesMetricSystem: usesMetricSystem() },
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     secrets: keychainSecrets,
     storage: createAsyncStorage('hoodpin'),
     widgets,
