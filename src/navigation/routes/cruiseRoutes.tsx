@@ -1,6 +1,23 @@
+import { CruiseDetailScreen } from '../../screens/cruise/CruiseDetailScreen';
+import { CruiseFormScreen } from '../../screens/cruise/CruiseFormScreen';
+import { JoinCruiseScreen } from '../../screens/cruise/JoinCruiseScreen';
+import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
+
 export type CruiseParamList = {
   CruiseDetail: { cruiseId: string };
+  CruiseForm: undefined;
   JoinCruise: { inviteCode?: string };
 };
 
-export const cruiseScreens = <></>;
+export const cruiseScreens = (
+  <>
+    <Stack.Screen
+      name="CruiseDetail"
+      component={CruiseDetailScreen}
+      // Each tap on a cruise's notification would otherwise open another live map.
+      getId={({ params }) => params.cruiseId}
+    />
+    <Stack.Screen name="CruiseForm" component={CruiseFormScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="JoinCruise" component={JoinCruiseScreen} options={FORM_SCREEN_OPTIONS} />
+  </>
+);

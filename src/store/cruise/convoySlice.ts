@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ReceivedSnapshot } from '../../services/cruise/convoy';
+import type { ConvoySnapshot, ReceivedSnapshot } from '../../services/cruise/convoy';
 
 interface ConvoyState {
   snapshot: ReceivedSnapshot | null;
@@ -12,8 +12,13 @@ export const convoySlice = createSlice({
   name: 'convoy',
   initialState,
   reducers: {
-    snapshotReceived(state, { payload }: PayloadAction<ReceivedSnapshot>) {
-      state.snapshot = payload;
+    snapshotReceived: {
+      prepare: (snapshot: ConvoySnapshot) => ({
+        payload: { ...snapshot, receivedAtMs: Date.now() },
+      }),
+      reducer(state, { payload }: PayloadAction<ReceivedSnapshot>) {
+        state.snapshot = payload;
+      },
     },
     snapshotCleared: () => initialState,
   },

@@ -35,6 +35,9 @@ export const cruiseSlice = createSlice({
       .addMatcher(endpoints.getCurrentCruise.matchFulfilled, (state, { payload }) =>
         replaceCruise(state, payload.cruise),
       )
+      .addMatcher(endpoints.getCruise.matchFulfilled, (state, { payload }) =>
+        payload.status === 'ended' ? state : replaceCruise(state, payload),
+      )
       .addMatcher(
         isAnyOf(
           endpoints.createCruise.matchFulfilled,

@@ -1,0 +1,128 @@
+import { StyleSheet } from 'react-native';
+import { useUnits } from '../../hooks/usePreferences';
+import { isSplitGap, type Convoy } from '../../services/cruise/convoy';
+import { describeLostSignals, getMainGap } from '../../services/cruise/convoyText';
+import { selectIsSocketConnected } from '../../store/deviceSlice';
+import { useAppSelector } from '../../store/hooks';
+import { spacing, useTheme, type ColorName } from '../../theme';
+import { getDistanceParts } from '../../utils/distance';
+import { Card, Column, Icon, Row, Text, type IconName } from '../ui';
+
+interface Notice {
+  message: string;
+  icon: IconName;
+  fill: ColorName;
+  color: ColorName;
+}
+
+const MUTED_COLORS = { fill: 'surfaceMuted', color: 'text' } as const;
+
+function getNotice(convoy: Convoy, isSocketConnected: boolean): Notice | undefined {
+  if (!isSocketConnected) {
+    return { message: "Offline. Positions aren't live.", icon: 'cloud-offline', ...MUTED_COLORS };
+  }
+  if (convoy.isSplit) {
+    return {
+      message: 'Convoy split. Regroup when safe.',
+      icon: 'warning',
+      fill: 'warningFill',
+      color: 'onBrightFill',
+    };
+  }
+  if (convoy.me?.isOffRoute) {
+    return { message: "You're off the route.", icon: 'git-branch', ...MUTED_COLORS };
+  }
+  const message = describeLostSignals(convoy);
+  return message ? { message, icon: 'cellular-outline', ...MUTED_COLORS } : undefined;
+}
+
+function LargeFigure({
+  value,
+  suffix,
+  isAlert,
+}: {
+  value: string;
+  suffix?: string;
+  isAlert?: boolean;
+}) {
+  return (
+    <Text
+      variant="figureLarge"
+      color={isAlert ? 'warning' : 'text'}
+      maxFontSizeMultiplier={1.2}
+      numberOfLines={1}
+      style={styles.figure}
+    >
+      {value}
+      {suffix ? (
+        <Text
+          variant="figure"
+          color={isAlert ? 'warning' : 'textMuted'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.suffix}
+        >
+          {` ${suffix}`}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}
+
+/** What a driver reads at a glance: the gap, their position in the convoy, and at most one notice. */
+export function GapCard({ convoy }: { convoy: Convoy }) {
+  const { colors, floatingShadow } = useTheme();
+  const units = useUnits();
+  const notice = getNotice(convoy, useAppSelector(selectIsSocketConnected));
+  const { label, gapMeters } = getMainGap(convoy);
+  const gap = gapMeters === null ? undefined : getDistanceParts(gapMeters, units);
+
+  return (
+    <Card style={floatingShadow}>
+      <Row gap="md" style={styles.figures}>
+        <Column flex accessible>
+          <Text role="heading" variant="overline" color="textMuted" numberOfLines={1}>
+            {label}
+          </Text>
+          <LargeFigure
+            value={gap?.value ?? '—'}
+            suffix={gap?.unit}
+            isAlert={isSplitGap(gapMeters)}
+          />
+        </Column>
+        <Column align="flex-end" accessible>
+          <Text variant="overline" color="textMuted">
+            Position
+          </Text>
+          <LargeFigure
+            value={String(convoy.position ?? '—')}
+            suffix={`/ ${convoy.members.length}`}
+          />
+        </Column>
+      </Row>
+      {notice && (
+        <Row
+          role="alert"
+          aria-live="polite"
+          gap="sm"
+          style={[styles.notice, { backgroundColor: colors[notice.fill] }]}
+        >
+          <Icon name={notice.icon} size={18} color={notice.color} />
+          <Text variant="section" color={notice.color} style={styles.noticeText}>
+            {notice.message}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const FIGURE_LINE_HEIGHT = 68;
+
+const styles = StyleSheet.create({
+  figures: { paddingHorizontal: 14, paddingTop: 14, paddingBottom: spacing.sm },
+  figure: { fontSize: 60, lineHeight: FIGURE_LINE_HEIGHT },
+  // A smaller line height in nested text would clip the whole line on Android.
+  suffix: { fontSize: 28, lineHeight: FIGURE_LINE_HEIGHT },
+  notice: { paddingHorizontal: 14, paddingVertical: spacing.sm },
+  noticeText: { fontSize: 14 },
+});
