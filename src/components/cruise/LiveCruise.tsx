@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConvoyCamera } from '../../hooks/cruise/useConvoyCamera';
 import { useCruiseExit } from '../../hooks/cruise/useCruiseExit';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useServices } from '../../platform/services';
 import type { Convoy } from '../../services/cruise/convoy';
 import { sharingChanged } from '../../store/cruise/cruiseSlice';
@@ -52,19 +52,19 @@ export function LiveCruise({ convoy }: { convoy: Convoy }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { map, background } = useServices();
+  const { MapView } = useServices().map;
   const camera = useConvoyCamera(convoy);
   const [headerHeight, setHeaderHeight] = useState(0);
   const sheetHeight = getCollapsedSheetHeight(convoy.members.length, useWindowDimensions().height);
   // A fixed order, so that overtaking does not remove and reinsert native markers.
   const markerMembers = [...convoy.members].sort((a, b) => (a.userId < b.userId ? -1 : 1));
 
-  useFocusEffect(useCallback(() => background.keepScreenAwake(), [background]));
+  useKeepAwake();
 
   return (
     <Screen isFullBleed>
       <Column flex style={styles.mapArea}>
-        <map.MapView
+        <MapView
           ref={camera.mapRef}
           initialRegion={camera.region}
           isDark={isDark}
@@ -75,7 +75,7 @@ export function LiveCruise({ convoy }: { convoy: Convoy }) {
           {markerMembers.map(member => (
             <ConvoyMarker key={member.userId} member={member} />
           ))}
-        </map.MapView>
+        </MapView>
         <Column
           gap="sm"
           paddingHorizontal="lg"

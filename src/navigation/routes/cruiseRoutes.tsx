@@ -11,12 +11,7 @@ export type CruiseParamList = {
 
 export const cruiseScreens = (
   <>
-    <Stack.Screen
-      name="CruiseDetail"
-      component={CruiseDetailScreen}
-      // Each tap on a cruise's notification would otherwise open another live map.
-      getId={({ params }) => params.cruiseId}
-    />
+    <Stack.Screen name="CruiseDetail" component={CruiseDetailScreen} />
     <Stack.Screen name="CruiseForm" component={CruiseFormScreen} options={FORM_SCREEN_OPTIONS} />
     <Stack.Screen name="JoinCruise" component={JoinCruiseScreen} options={FORM_SCREEN_OPTIONS} />
   </>

@@ -39,6 +39,7 @@ async function displayServiceNotification({ title, body, path }: PushMessage): P
 export function createBackground(): BackgroundService {
   let finishServiceTask: (() => void) | undefined;
   let lastServiceCall = Promise.resolve();
+  let keepAwakeCount = 0;
 
   // The service runs until its task resolves.
   notifee.registerForegroundService(
@@ -74,8 +75,14 @@ export function createBackground(): BackgroundService {
         finishServiceTask?.();
       }),
     keepScreenAwake() {
+      keepAwakeCount += 1;
       activateKeepAwake();
-      return deactivateKeepAwake;
+      return () => {
+        keepAwakeCount -= 1;
+        if (keepAwakeCount === 0) {
+          deactivateKeepAwake();
+        }
+      };
     },
   };
 }
