@@ -1,11 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useRegisterUserMutation, useSignInMutation } from '../../services/api/generated/endpoints';
 import { emailRule, newPasswordRule } from '../../services/formRules';
+import { spacing } from '../../theme';
 import { Banner, Button, Column, FormTextField } from '../ui';
+import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from './credentialFields';
 
 export type AuthMode = 'signIn' | 'register';
 
@@ -16,6 +20,7 @@ const SCHEMAS = {
 
 export function CredentialsForm({ mode }: { mode: AuthMode }) {
   const isRegistering = mode === 'register';
+  const navigation = useNavigation();
   const { sessions } = useRuntime();
   const [signIn] = useSignInMutation();
   const [registerUser] = useRegisterUserMutation();
@@ -34,30 +39,31 @@ export function CredentialsForm({ mode }: { mode: AuthMode }) {
       <FormTextField
         control={form.control}
         name="email"
-        label="Email"
+        {...EMAIL_FIELD_PROPS}
         isLabelHidden
         placeholder="Email"
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
         control={form.control}
         name="password"
-        label="Password"
+        {...PASSWORD_FIELD_PROPS}
         isLabelHidden
         placeholder={isRegistering ? 'Password, 8 or more characters' : 'Password'}
-        icon="lock-closed-outline"
-        secureTextEntry
         autoComplete={isRegistering ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
+      {!isRegistering && (
+        <Button
+          variant="link"
+          isCompact
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          style={styles.forgotButton}
+        />
+      )}
       {formError ? <Banner tone="danger" message={formError} /> : null}
       <Button
         label={isRegistering ? 'Create account' : 'Sign in'}
@@ -67,3 +73,7 @@ export function CredentialsForm({ mode }: { mode: AuthMode }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotButton: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});

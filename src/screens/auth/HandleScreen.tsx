@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { AuthLayout } from '../../components/auth/AuthLayout';
+import { HANDLE_FIELD_PROPS } from '../../components/auth/credentialFields';
 import {
   Banner,
   Button,
@@ -13,16 +14,11 @@ import {
 } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSignOut } from '../../hooks/useSignOut';
+import { handleRule } from '../../services/account/profileForm';
 import { useClaimHandleMutation } from '../../services/api/generated/endpoints';
-import { LIMITS } from '../../services/api/generated/limits';
-
-const HANDLE_HINT = `Use ${LIMITS.handleMinLength} to ${LIMITS.handleMaxLength} letters, numbers or underscores.`;
 
 const schema = z.object({
-  handle: z
-    .string()
-    .trim()
-    .regex(new RegExp(`^@?\\w{${LIMITS.handleMinLength},${LIMITS.handleMaxLength}}$`), HANDLE_HINT),
+  handle: handleRule,
   isPrivate: z.boolean('Choose who can see your cars and check-ins.'),
 });
 
@@ -61,14 +57,8 @@ export function HandleScreen() {
         <FormTextField
           control={form.control}
           name="handle"
-          label="Handle"
-          hint={HANDLE_HINT}
-          icon="at"
+          {...HANDLE_FIELD_PROPS}
           placeholder="apex_hunter"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="off"
-          returnKeyType="done"
         />
         <FormOptionCards
           control={form.control}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AppleSignIn } from '../../components/auth/AppleSignIn';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CredentialsForm, type AuthMode } from '../../components/auth/CredentialsForm';
 import { SignInHero } from '../../components/auth/SignInHero';
@@ -16,6 +17,7 @@ export function SignInScreen() {
       <SignInHero />
       <SegmentedControl segments={MODES} value={mode} onChange={setMode} />
       <CredentialsForm mode={mode} />
+      <AppleSignIn />
     </AuthLayout>
   );
 }

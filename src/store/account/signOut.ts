@@ -4,7 +4,7 @@ import type { Runtime } from '../runtime';
 import { selectMe } from './accountSlice';
 
 /** Removes the user's data and tokens from this phone, which leads to Sign-in. */
-export async function clearLocalAccount({
+async function clearLocalAccount({
   store,
   services,
   sessions,
@@ -22,5 +22,11 @@ export async function clearLocalAccount({
 export async function signOut(runtime: Runtime): Promise<void> {
   runtime.realtime.disconnect();
   await runtime.store.dispatch(api.endpoints.signOut.initiate());
+  await clearLocalAccount(runtime);
+}
+
+/** Rejects with an ApiError, and keeps this phone's data, unless the server confirms. */
+export async function deleteAccount(runtime: Runtime): Promise<void> {
+  await runtime.store.dispatch(api.endpoints.deleteAccount.initiate()).unwrap();
   await clearLocalAccount(runtime);
 }

@@ -1,5 +1,0 @@
-import type { AppleSignInService } from '../appleSignIn';
-
-export function createAppleSignIn(): AppleSignInService {
-  return {};
-}
