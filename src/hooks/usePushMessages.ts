@@ -1,14 +1,28 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { getRoutePath } from '../navigation/deepLinks';
-import { api } from '../services/api/generated/endpoints';
+import { api, type addTagTypes, type NotificationKind } from '../services/api/generated/endpoints';
 import { selectIsForeground } from '../store/deviceSlice';
 import { useRuntime } from './useRuntime';
+import { useServerEvent } from './useServerEvent';
+
+/** The queries that each kind makes stale. Messages have their own socket event. */
+const STALE_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> = {
+  follows: ['People'],
+  meets: ['Meets'],
+  comments: [],
+  clubs: [],
+  messages: [],
+};
 
 /** Shows each push message as a notification, unless the user is looking at its subject. */
 export function usePushMessages(): void {
   const { services, realtime, store } = useRuntime();
   const navigationRef = useContext(NavigationContainerRefContext);
+
+  useServerEvent('notification:new', ({ kind }) => {
+    store.dispatch(api.util.invalidateTags(['Notifications', ...STALE_TAGS[kind]]));
+  });
 
   useEffect(() => {
     const { push, notifier, crashReporter } = services;
@@ -18,7 +32,6 @@ export function usePushMessages(): void {
       realtime.subscribeToEvent('notification:new', listener),
     );
     const unsubscribe = push.onMessage(({ title, body, path }) => {
-      store.dispatch(api.util.invalidateTags(['Notifications']));
       const route = navigationRef?.getCurrentRoute();
       const isSubjectOnScreen =
         selectIsForeground(store.getState()) && route && getRoutePath(route) === path;

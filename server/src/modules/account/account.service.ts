@@ -3,12 +3,16 @@ import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
 import { endUserSessions } from '../auth/sessions.service.ts';
+import { transferAdminRoles } from '../clubs/clubSuccession.service.ts';
+import { leaveCurrentCruise } from '../cruises/cruiseAccess.service.ts';
 import { purgeDeletedMedia } from '../media/media.service.ts';
 import { deleteUser, updateSuspendedAt } from './account.queries.ts';
 
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   const { db, io, clock, logger, appleIdentity } = context;
+  await leaveCurrentCruise(context, userId);
   const deletedUser = await runTransaction(db, async transaction => {
+    await transferAdminRoles(transaction, userId);
     return deleteUser(transaction, userId);
   });
   io.in(getUserRoom(userId)).disconnectSockets(true);

@@ -1,6 +1,8 @@
 import type { AppContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import { separateBlockedUsers } from '../cruises/cruiseAccess.service.ts';
+import { revalidateMeetRooms } from '../meets/meetAccess.service.ts';
 import { upsertBlock, type BlockKey } from './blocks.queries.ts';
 import { deleteRequestNotifications } from './followNotifications.ts';
 import { deleteFollow } from './follows.queries.ts';
@@ -25,4 +27,8 @@ export async function blockUser(context: AppContext, key: BlockKey): Promise<voi
       await deleteRequestNotifications(transaction, followKey);
     }
   });
+
+  await revalidateMeetRooms(context, blockerId);
+  await revalidateMeetRooms(context, blockedId);
+  await separateBlockedUsers(context, blockerId, blockedId);
 }

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import { revalidateMeetRooms } from '../meets/meetAccess.service.ts';
 import { deleteRequestNotifications, notifyFollowEvent } from './followNotifications.ts';
 import {
   deleteFollow,
@@ -41,6 +42,7 @@ export async function followUser(context: AppContext, key: FollowKey): Promise<F
 export async function endFollow(context: AppContext, key: FollowKey): Promise<void> {
   await deleteFollow(context.db, key);
   await deleteRequestNotifications(context.db, key);
+  await revalidateMeetRooms(context, key.followeeId);
 }
 
 export async function acceptFollowRequest(context: AppContext, key: FollowKey): Promise<void> {

@@ -14,7 +14,7 @@ import { getProfile, searchPeople } from './people.service.ts';
 const tags = ['People'];
 
 /** A block changes every list that can contain the other user. */
-const blockTags = [...tags, 'Meets', 'Notifications'];
+const blockTags = [...tags, 'Meets', 'Notifications', 'Inbox', 'Threads', 'Cruises'];
 
 export const peopleRoutes = [
   defineRoute({
