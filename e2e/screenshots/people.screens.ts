@@ -110,7 +110,7 @@ test('new account', async ({ openDevice }) => {
 });
 
 test('follow requests', async ({ openDevice }) => {
-  const device = await openDevice(await signInAccount({ ...TEST_LOGINS.free, email: 'nina_r34@hoodpin.test' }));
+  const device = await openDevice(await signInAccount(TEST_LOGINS.private));
   await device.getTab('Profile').click();
   await device.getText('3 follow requests').waitFor();
   await captureScreen(device, 'people-my-profile-private');

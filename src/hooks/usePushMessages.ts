@@ -6,12 +6,12 @@ import { selectIsForeground } from '../store/deviceSlice';
 import { useRuntime } from './useRuntime';
 import { useServerEvent } from './useServerEvent';
 
-/** The queries that each kind makes stale. Messages have their own socket event. */
+/** The queries that each kind makes stale. A post and a thread update themselves. */
 const STALE_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> = {
   follows: ['People'],
   meets: ['Meets'],
   comments: [],
-  clubs: [],
+  clubs: ['Clubs'],
   messages: [],
 };
 

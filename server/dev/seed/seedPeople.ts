@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subHours, subMinutes } from 'date-fns';
 import {
   updateNotificationsAsRead,
   upsertNotifications,
@@ -55,7 +55,7 @@ async function seedPrivateFollows({ db, now }: SeedContext): Promise<void> {
         getSeedUserId(followerHandle),
         getSeedUserId(followeeHandle),
         status,
-        subMinutes(now, index),
+        subHours(now, index + 1),
       ],
     );
   }

@@ -8,8 +8,7 @@ import { ProfilePosts } from '../feed/ProfilePosts';
 import { Card, Column, EmptyState, IconButton, LoadingScreen, OfflineBanner, Text } from '../ui';
 import { FollowButton } from './FollowButton';
 import { FollowRequestActions } from './FollowRequestActions';
-import { NoCarsCard } from './NoCarsCard';
-import { ProfileCars } from './ProfileCars';
+import { MemberCars } from './MemberCars';
 import { ProfileIdentity, ProfileSkeleton } from './ProfileIdentity';
 import { ProfileLayout } from './ProfileLayout';
 import { ProfileStats } from './ProfileStats';
@@ -34,7 +33,7 @@ function LockedState({ profile }: { profile: Profile }) {
 export function MemberProfile({ userId }: { userId: string }) {
   const navigation = useNavigation();
   const showProfileMenu = useProfileMenu();
-  const { profile, error, carsQuery, refreshProfile } = useProfile(userId);
+  const { profile, error, refreshProfile } = useProfile(userId);
 
   if (!profile) {
     return error ? (
@@ -86,10 +85,7 @@ export function MemberProfile({ userId }: { userId: string }) {
         <LockedState profile={profile} />
       ) : (
         <>
-          <ProfileCars
-            query={carsQuery}
-            emptyState={<NoCarsCard title="No cars yet" subtitle="Their garage is still empty." />}
-          />
+          <MemberCars userId={userId} />
           <Column paddingHorizontal="lg">
             <ProfilePosts userId={userId} />
           </Column>

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useProfile } from '../../hooks/people/useProfile';
 import { useGetFollowRequestCountQuery } from '../../services/api/generated/endpoints';
 import { selectIsPremium, selectMe } from '../../store/account/accountSlice';
+import { selectCarSummaries } from '../../store/garage/garageSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { formatCount } from '../../utils/text';
 import { ProfilePosts } from '../feed/ProfilePosts';
@@ -39,7 +40,8 @@ export function MyProfile({ hasBackButton }: { hasBackButton?: boolean }) {
   const navigation = useNavigation();
   const me = useAppSelector(selectMe);
   const isPremium = useAppSelector(selectIsPremium);
-  const { profile, carsQuery, refreshProfile } = useProfile(me.id);
+  const cars = useAppSelector(selectCarSummaries);
+  const { profile, refreshProfile } = useProfile(me.id);
 
   return (
     <ProfileLayout
@@ -49,12 +51,6 @@ export function MyProfile({ hasBackButton }: { hasBackButton?: boolean }) {
       onRefresh={refreshProfile}
       renderActions={variant => (
         <>
-          <IconButton
-            icon="search"
-            label="Find people"
-            variant={variant}
-            onPress={() => navigation.navigate('PeopleSearch')}
-          />
           <NotificationsButton variant={variant} />
           <IconButton
             icon="settings-outline"
@@ -81,11 +77,11 @@ export function MyProfile({ hasBackButton }: { hasBackButton?: boolean }) {
       <FollowRequestsRow />
       <ProfileShortcuts />
       <ProfileCars
-        query={carsQuery}
-        emptyState={
+        cars={cars}
+        fallback={
           <NoCarsCard
             title="Show your build"
-            subtitle="Cars in your garage appear here."
+            subtitle="Add a car to your garage."
             onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Garage' }))}
           />
         }

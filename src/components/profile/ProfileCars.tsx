@@ -1,76 +1,71 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import type { CarSummary } from '../../services/api/generated/endpoints';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCarTitle } from '../../utils/carName';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import { CarImage } from '../garage/CarImage';
-import { Banner, Card, Column, Row, Skeleton, Text, usePagedItems, type PagedQuery } from '../ui';
+import { Card, Column, Text } from '../ui';
 
-const CARD_WIDTH = 156;
-const IMAGE_HEIGHT = 92;
-const CARD_HEIGHT = 150;
+/** A part of the third card shows that the row scrolls. */
+const MAX_VISIBLE_CARD_COUNT = 2.25;
 
-function ProfileCarCard({ car }: { car: CarSummary }) {
+interface ProfileCarCardProps {
+  car: CarSummary;
+  width: number;
+  isWide: boolean;
+}
+
+function ProfileCarCard({ car, width, isWide }: ProfileCarCardProps) {
   const navigation = useNavigation();
   const modCount = formatCount(car.modCount, 'mod');
   return (
     <Card
       label={`${formatCarTitle(car)}, ${modCount}`}
       onPress={() => navigation.dispatch(StackActions.push('CarDetail', { carId: car.id }))}
-      style={styles.card}
+      style={{ width }}
     >
-      <CarImage car={car} height={IMAGE_HEIGHT} />
+      <CarImage car={car} height={Math.round(width * (isWide ? 0.5 : 0.6))} />
       <Column style={styles.caption}>
-        <Text variant="bodyStrong" numberOfLines={1}>{`${car.year} ${car.model}`}</Text>
-        <Text variant="caption" color="textMuted">
-          {modCount}
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {isWide ? formatCarTitle(car) : `${car.year} ${car.model}`}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {joinDetails(isWide && car.trim, modCount)}
         </Text>
       </Column>
     </Card>
   );
 }
 
-function LoadingState({ query }: { query: PagedQuery<CarSummary> }) {
-  if (query.error && !query.isFetching) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message="Couldn't load the cars."
-        actions={[{ label: 'Retry', onPress: query.refetch }]}
-      />
-    );
-  }
-  return (
-    <Row gap="sm" style={styles.skeletons}>
-      <Skeleton width={CARD_WIDTH} height={CARD_HEIGHT} borderRadius={radius.card} />
-      <Skeleton width={CARD_WIDTH} height={CARD_HEIGHT} borderRadius={radius.card} />
-    </Row>
-  );
-}
-
 interface ProfileCarsProps {
-  query: PagedQuery<CarSummary>;
-  emptyState: ReactNode;
+  cars: CarSummary[];
+  /** Shown while `cars` is empty. */
+  fallback: ReactNode;
+  onEndReached?(): void;
 }
 
-export function ProfileCars({ query, emptyState }: ProfileCarsProps) {
-  const cars = usePagedItems(query);
+export function ProfileCars({ cars, fallback, onEndReached }: ProfileCarsProps) {
+  const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const visibleCardCount = Math.min(cars.length, MAX_VISIBLE_CARD_COUNT);
+  const cardWidth = (rowWidth + spacing.sm) / visibleCardCount - spacing.sm;
+
   return (
     <Column gap="sm" paddingHorizontal="lg">
       <Text role="heading" variant="section">
         Cars
       </Text>
-      {!cars && <LoadingState query={query} />}
-      {cars?.length === 0 && emptyState}
-      {cars && cars.length > 0 && (
+      {cars.length === 0 ? (
+        fallback
+      ) : (
         <FlatList
           horizontal
           data={cars}
-          renderItem={({ item }) => <ProfileCarCard car={item} />}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          renderItem={({ item }) => (
+            <ProfileCarCard car={item} width={cardWidth} isWide={cars.length === 1} />
+          )}
+          onEndReached={onEndReached}
           showsHorizontalScrollIndicator={false}
           style={styles.list}
           contentContainerStyle={styles.listContent}
@@ -84,7 +79,5 @@ const styles = StyleSheet.create({
   // The list extends to the screen's edges and past the cards' shadows, which it would clip.
   list: { marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  card: { width: CARD_WIDTH },
   caption: { paddingHorizontal: spacing.md, paddingVertical: 10 },
-  skeletons: { overflow: 'hidden' },
 });

@@ -1,10 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { Chip } from '../ui';
+import { Chip, type MenuItem } from '../ui';
 
 export function ProfileShortcuts() {
   const { navigate } = useNavigation();
+  const shortcuts: MenuItem[] = [
+    { label: 'Collection', icon: 'albums', onPress: () => navigate('Collection', {}) },
+    { label: 'Livery', icon: 'color-palette', onPress: () => navigate('LiveryPicker') },
+    { label: 'Find people', icon: 'search', onPress: () => navigate('PeopleSearch') },
+    { label: 'My meets', icon: 'calendar', onPress: () => navigate('MyMeets') },
+    { label: 'Clubs', icon: 'people', onPress: () => navigate('Clubs') },
+    { label: 'Spot a car', icon: 'camera', onPress: () => navigate('SpotCamera') },
+    { label: 'Leaderboard', icon: 'trophy', onPress: () => navigate('Leaderboard') },
+  ];
   return (
     <ScrollView
       horizontal
@@ -12,12 +21,9 @@ export function ProfileShortcuts() {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      <Chip icon="albums" label="Collection" onPress={() => navigate('Collection', {})} />
-      <Chip icon="color-palette" label="Livery" onPress={() => navigate('LiveryPicker')} />
-      <Chip icon="calendar" label="My meets" onPress={() => navigate('MyMeets')} />
-      <Chip icon="people" label="Clubs" onPress={() => navigate('Clubs')} />
-      <Chip icon="camera" label="Spot a car" onPress={() => navigate('SpotCamera')} />
-      <Chip icon="trophy" label="Leaderboard" onPress={() => navigate('Leaderboard')} />
+      {shortcuts.map(shortcut => (
+        <Chip key={shortcut.label} {...shortcut} iconColor="accent" />
+      ))}
     </ScrollView>
   );
 }

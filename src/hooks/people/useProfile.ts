@@ -1,43 +1,33 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { PagedQuery } from '../../components/ui';
 import { isAccessError } from '../../services/api/apiError';
-import {
-  useGetUserQuery,
-  type CarSummary,
-  type Profile,
-} from '../../services/api/generated/endpoints';
-import { useProfileCarPagesInfiniteQuery } from '../../services/api/peopleLists';
+import { useGetUserQuery, type Profile } from '../../services/api/generated/endpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { refetchActiveQueries } from '../../store/refetchActiveQueries';
 
 interface ProfileState {
   /** Undefined before the first response and after access was lost. */
   profile: Profile | undefined;
   error: unknown;
-  carsQuery: PagedQuery<CarSummary>;
+  /** Also refetches the cars and posts, which their sections load. */
   refreshProfile(): Promise<unknown>;
 }
 
 export function useProfile(userId: string): ProfileState {
-  const { currentData, error, refetch: refetchUser } = useGetUserQuery({ userId });
-  const carsQuery = useProfileCarPagesInfiniteQuery({ userId });
-  const { refetch: refetchCars } = carsQuery;
+  const dispatch = useAppDispatch();
+  const { currentData, error, refetch } = useGetUserQuery({ userId });
 
-  // The Profile tab stays mounted while other screens change its cars, meets and points.
+  // The Profile tab stays mounted while other screens change its counts.
   useFocusEffect(
     useCallback(() => {
-      refetchUser();
-      refetchCars();
-    }, [refetchUser, refetchCars]),
+      refetch();
+    }, [refetch]),
   );
 
   function refreshProfile(): Promise<unknown> {
-    return Promise.all([refetchUser(), refetchCars()]);
+    dispatch(refetchActiveQueries());
+    return refetch();
   }
 
-  return {
-    profile: isAccessError(error) ? undefined : currentData,
-    error,
-    carsQuery,
-    refreshProfile,
-  };
+  return { profile: isAccessError(error) ? undefined : currentData, error, refreshProfile };
 }

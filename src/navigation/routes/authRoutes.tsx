@@ -2,6 +2,7 @@ import { ForgotPasswordScreen } from '../../screens/auth/ForgotPasswordScreen';
 import { HandleScreen } from '../../screens/auth/HandleScreen';
 import { ResetPasswordScreen } from '../../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { LegalScreen } from '../../screens/premium/LegalScreen';
 import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
 
 export type AuthParamList = {
@@ -20,6 +21,7 @@ export const signedOutScreens = (
       options={FORM_SCREEN_OPTIONS}
     />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    <Stack.Screen name="Legal" component={LegalScreen} />
   </>
 );
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { AppleSignIn } from '../../components/auth/AppleSignIn';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CredentialsForm, type AuthMode } from '../../components/auth/CredentialsForm';
+import { LegalLinks } from '../../components/auth/LegalLinks';
 import { SignInHero } from '../../components/auth/SignInHero';
 import { SegmentedControl } from '../../components/ui';
 
@@ -18,6 +19,7 @@ export function SignInScreen() {
       <SegmentedControl segments={MODES} value={mode} onChange={setMode} />
       <CredentialsForm mode={mode} />
       <AppleSignIn />
+      <LegalLinks />
     </AuthLayout>
   );
 }

@@ -24,6 +24,7 @@ export function DeleteAccountScreen() {
     <FormScreen
       title="Delete account"
       submitLabel="Delete my account"
+      submitVariant="destructive"
       form={form}
       onSubmit={() => deleteAccount(runtime)}
     >

@@ -19,7 +19,7 @@ export const meRoutes = [
   defineRoute({
     operationId: 'updateMe',
     summary: 'Edit the profile; going public accepts the pending follow requests',
-    tags: [...tags, 'People', 'Notifications'],
+    tags: [...tags, 'People', 'Notifications', 'Posts', 'Comments', 'Clubs'],
     method: 'patch',
     path: '/me',
     access: 'account',

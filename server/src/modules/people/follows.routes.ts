@@ -14,7 +14,7 @@ import { listFollows } from './people.service.ts';
 const tags = ['People'];
 
 /** A follow changes which of the followee's records the caller sees. */
-const followTags = [...tags, 'Meets'];
+const followTags = [...tags, 'Meets', 'Posts'];
 
 export const followRoutes = [
   defineRoute({

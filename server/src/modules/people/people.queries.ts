@@ -91,13 +91,14 @@ export async function selectMatchingPeople(
         LIMIT $5)
        UNION
        (SELECT id FROM users
-        WHERE id <> $1 AND handle COLLATE "C" LIKE $3 AND ${IS_LISTED_SQL}
+        WHERE handle COLLATE "C" LIKE $3 AND ${IS_LISTED_SQL}
         ORDER BY handle COLLATE "C" LIMIT $5)
        UNION
        (SELECT id FROM users
-        WHERE id <> $1 AND handle || ' ' || display_name ILIKE $4 AND ${IS_LISTED_SQL}
+        WHERE handle || ' ' || display_name ILIKE $4 AND ${IS_LISTED_SQL}
         LIMIT $5)
      ) candidates USING (id)
+     WHERE id <> $1
      ORDER BY handle = $2 DESC,
               EXISTS (SELECT FROM follows WHERE follower_id = $1 AND followee_id = users.id) DESC,
               handle LIKE $3 DESC,

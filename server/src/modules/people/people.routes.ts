@@ -14,7 +14,17 @@ import { getProfile, searchPeople } from './people.service.ts';
 const tags = ['People'];
 
 /** A block changes every list that can contain the other user. */
-const blockTags = [...tags, 'Meets', 'Notifications', 'Inbox', 'Threads', 'Cruises'];
+const blockTags = [
+  ...tags,
+  'Meets',
+  'Notifications',
+  'Inbox',
+  'Threads',
+  'Cruises',
+  'Posts',
+  'Comments',
+  'Clubs',
+];
 
 export const peopleRoutes = [
   defineRoute({

@@ -1,4 +1,5 @@
 import type { Queryable } from '../../db/pool.ts';
+import { getOnlyRow } from '../../db/results.ts';
 import type { ReportInput, ReportSubject } from './reports.schemas.ts';
 
 interface SubjectTable {
@@ -84,4 +85,17 @@ export async function deleteReports(db: Queryable, subject: ReportSubject): Prom
     [subject.subjectType, subject.subjectId],
   );
   return rowCount ?? 0;
+}
+
+export async function deleteSubjectRow(db: Queryable, subject: ReportSubject): Promise<void> {
+  const table = SUBJECT_TABLES[subject.subjectType];
+  await db.query(`DELETE FROM ${table.name} WHERE id = $1`, [subject.subjectId]);
+}
+
+export async function selectMessageThreadId(db: Queryable, messageId: string): Promise<string> {
+  const result = await db.query<{ threadId: string }>(
+    'SELECT thread_id AS "threadId" FROM messages WHERE id = $1',
+    [messageId],
+  );
+  return getOnlyRow(result).threadId;
 }
