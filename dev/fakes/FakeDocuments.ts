@@ -1,1 +1,20 @@
-export class FakeDocuments {}
+import type { DocumentsService, PickedDocument } from '../../src/platform/documents';
+
+export function buildDocument(text: string): PickedDocument {
+  const bytes = new TextEncoder().encode(text);
+  return { name: 'mods.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+export class FakeDocuments implements DocumentsService {
+  pickedDocument: PickedDocument | null = null;
+  readonly savedFiles: { fileName: string; text: string }[] = [];
+
+  async pickDocument(): Promise<PickedDocument | null> {
+    return this.pickedDocument;
+  }
+
+  async saveCsv(fileName: string, text: string): Promise<boolean> {
+    this.savedFiles.push({ fileName, text });
+    return true;
+  }
+}

@@ -1,5 +1,5 @@
 import type { IconName } from '../components/ui/Icon';
-import type { BodyStyle, ModCategory } from '../services/api/generated/endpoints';
+import type { BodyStyle, ModCategory, WishItem } from '../services/api/generated/endpoints';
 
 export const MOD_CATEGORIES: Record<
   ModCategory,
@@ -18,6 +18,11 @@ export const MOD_CATEGORIES: Record<
   },
   other: { value: 'other', label: 'Other', icon: 'cube', color: '#64748B' },
 };
+
+export const WISH_PRIORITIES: { value: WishItem['priority']; label: string; icon: IconName }[] = [
+  { value: 'next', label: 'Up next', icon: 'arrow-up-circle-outline' },
+  { value: 'someday', label: 'Someday', icon: 'time-outline' },
+];
 
 export const BODY_STYLES: { value: BodyStyle; label: string }[] = [
   { value: 'coupe', label: 'Coupe' },

@@ -1,4 +1,4 @@
-import { code as findCurrency } from 'currency-codes';
+import { data as currencies } from 'currency-codes';
 import { formatNumber, getDecimalSeparator } from './locale';
 
 export interface Money {
@@ -15,8 +15,31 @@ export interface PriceFormat {
 const CURRENCY_SYMBOL = /[A-Z]{0,3}[$£¥￥\u20A0-\u20BF]|kr\.?|zł|Kč|Ft|Fr\./.source;
 const UNGROUPED_OR_GROUPED_DIGITS = /^(\d*|[1-9]\d{0,2}([., ]\d{2,3})*[., ]\d{3})$/;
 
+const MINOR_UNIT_DIGITS = new Map(currencies.map(({ code, digits }) => [code, digits]));
+
+/** The currencies that write each symbol, the most used one first. */
+const SYMBOL_CURRENCIES: [RegExp, string[]][] = [
+  [/€/, ['EUR']],
+  [/£/, ['GBP', 'EGP']],
+  [/[¥￥]/, ['JPY', 'CNY']],
+  [/₹/, ['INR']],
+  [/R\$/, ['BRL']],
+  [/CA?\$/, ['CAD']],
+  [/AU?\$/, ['AUD']],
+  [/NZ\$/, ['NZD']],
+  [/US\$/, ['USD']],
+  [/\$/, ['USD', 'CAD', 'AUD', 'NZD', 'MXN', 'SGD', 'HKD', 'TWD', 'ARS', 'CLP', 'COP']],
+];
+
 export function getMinorUnitDigits(currency: string): number {
-  return findCurrency(currency)?.digits ?? 2;
+  return MINOR_UNIT_DIGITS.get(currency) ?? 2;
+}
+
+/** Returns the currency that `text` names by code or symbol. A shared symbol means `preferredCurrency`. */
+export function detectCurrency(text: string, preferredCurrency: string): string | undefined {
+  const code = text.match(/[A-Z]{3,}/g)?.find(word => MINOR_UNIT_DIGITS.has(word));
+  const candidates = SYMBOL_CURRENCIES.find(([symbol]) => symbol.test(text))?.[1] ?? [];
+  return code ?? (candidates.includes(preferredCurrency) ? preferredCurrency : candidates[0]);
 }
 
 /** Returns the index of the decimal separator in `amount`, or its length if it has none. */
@@ -37,6 +60,7 @@ function findDecimalIndex(amount: string, { currency, locale }: PriceFormat): nu
 export function parsePrice(text: string, format: PriceFormat): number | null {
   const affix = `(${format.currency}|${CURRENCY_SYMBOL})`;
   const amount = text
+    .normalize('NFKC')
     .trim()
     .replace(new RegExp(`^${affix}|${affix}$`, 'gi'), '')
     .replace(/[\s'’]+/g, ' ')
@@ -64,6 +88,16 @@ export function formatAmount({ cents, currency }: Money, locale?: string): strin
 
 export function formatMoney(money: Money): string {
   return `${formatAmount(money)} ${money.currency}`;
+}
+
+/** Omits the code if the screen already states that amounts are in `impliedCurrency`. */
+export function formatPrice(money: Money, impliedCurrency: string | undefined): string {
+  return money.currency === impliedCurrency ? formatAmount(money) : formatMoney(money);
+}
+
+/** Rounds to whole units, for chart labels. */
+export function formatRoundedAmount({ cents, currency }: Money): string {
+  return formatNumber(cents / 10 ** getMinorUnitDigits(currency));
 }
 
 /** Returns one total per currency, the currency with the most amounts first. Nothing is converted. */

@@ -13,9 +13,11 @@ const CATEGORY_OPTIONS = Object.values(MOD_CATEGORIES);
 /** The name, category and price of a mod or a wishlist item. Needs a FormProvider. */
 export function PartFields({
   priceLabel,
+  priceHint,
   isPriceOptional,
 }: {
   priceLabel: string;
+  priceHint?: string;
   isPriceOptional?: boolean;
 }) {
   const { control, setFocus } = useFormContext<PartFormValues>();
@@ -42,6 +44,7 @@ export function PartFields({
         control={control}
         name="price"
         label={priceLabel}
+        hint={priceHint}
         isOptional={isPriceOptional}
         placeholder={formatAmount({ cents: 0, currency: currency.value })}
         inputMode="decimal"

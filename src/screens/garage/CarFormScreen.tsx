@@ -1,42 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
 import { v4 as generateId } from 'uuid';
-import { z } from 'zod';
+import type { z } from 'zod';
+import { BodyStylePicker } from '../../components/garage/BodyStylePicker';
+import { CarIdentityFields } from '../../components/garage/CarIdentityFields';
 import { CarImage } from '../../components/garage/CarImage';
 import { PaintPicker } from '../../components/garage/PaintPicker';
-import { Card, Column, FormChipGroup, FormScreen, FormTextField, Row } from '../../components/ui';
+import { PhotoField } from '../../components/garage/PhotoField';
+import { PriceVisibilitySwitch } from '../../components/garage/PriceVisibilitySwitch';
+import { Card, FormScreen } from '../../components/ui';
 import type { RootStackScreenProps } from '../../navigation/types';
-import type { BodyStyle } from '../../services/api/generated/endpoints';
 import { LIMITS } from '../../services/api/generated/limits';
-import { createNameRule, createTextRule } from '../../services/formRules';
+import { carFormSchema } from '../../services/garage/carForm';
+import { NO_PHOTO_CHANGES } from '../../services/garage/partForms';
 import { selectMe } from '../../store/account/accountSlice';
 import { saveGarageRecord } from '../../store/garage/garageEdits';
 import { selectCar } from '../../store/garage/garageSelectors';
+import { applyPhotoChanges } from '../../store/garage/photoEdits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { BODY_STYLES, PAINTS } from '../../theme/garage';
+import { PAINTS } from '../../theme/garage';
 
-const YEAR_MESSAGE = 'Enter a year like 2018.';
-
-const schema = z.object({
-  year: z
-    .string()
-    .transform(Number)
-    .pipe(
-      z.int(YEAR_MESSAGE).min(LIMITS.carMinYear, YEAR_MESSAGE).max(LIMITS.carMaxYear, YEAR_MESSAGE),
-    ),
-  make: createNameRule('Enter the make.'),
-  model: createNameRule('Enter the model.'),
-  trim: createTextRule(LIMITS.nameLength).transform(trim => trim || null),
-  bodyStyle: z.custom<BodyStyle>(),
-  paint: z.string(),
-});
+const AS_EDIT = { shouldDirty: true };
 
 export function CarFormScreen({ navigation, route }: RootStackScreenProps<'CarForm'>) {
+  const isNew = !route.params.carId;
+  const [carId] = useState(() => route.params.carId ?? generateId());
   const dispatch = useAppDispatch();
   const me = useAppSelector(selectMe);
-  const car = useAppSelector(state => selectCar(state, route.params.carId ?? ''));
+  const car = useAppSelector(state => selectCar(state, carId));
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(carFormSchema),
     defaultValues: {
       year: String(car?.year ?? ''),
       make: car?.make ?? '',
@@ -44,98 +38,55 @@ export function CarFormScreen({ navigation, route }: RootStackScreenProps<'CarFo
       trim: car?.trim ?? '',
       bodyStyle: car?.bodyStyle ?? 'coupe',
       paint: car?.paint ?? PAINTS.Blue,
+      showsPrices: car?.showsPrices ?? false,
+      photoChanges: NO_PHOTO_CHANGES,
     },
   });
-  const { control, setFocus } = form;
-  const [bodyStyle, paint] = form.watch(['bodyStyle', 'paint']);
+  const [bodyStyle, paint, showsPrices] = form.watch(['bodyStyle', 'paint', 'showsPrices']);
 
-  function saveCar(fields: z.output<typeof schema>): void {
-    if (car) {
-      dispatch(saveGarageRecord('cars', { ...car, ...fields }));
-      navigation.goBack();
+  async function saveCar({
+    photoChanges,
+    ...fields
+  }: z.output<typeof carFormSchema>): Promise<void> {
+    const identity = car ?? {
+      id: carId,
+      ownerId: me.id,
+      photoUrls: [],
+      createdAt: new Date().toISOString(),
+    };
+    dispatch(saveGarageRecord('cars', { ...identity, ...fields }));
+    await dispatch(applyPhotoChanges({ carId, modId: null }, photoChanges));
+    if (isNew) {
+      navigation.replace('CarDetail', { carId });
     } else {
-      const id = generateId();
-      dispatch(
-        saveGarageRecord('cars', {
-          ...fields,
-          id,
-          ownerId: me.id,
-          showsPrices: false,
-          photoUrls: [],
-          createdAt: new Date().toISOString(),
-        }),
-      );
-      navigation.replace('CarDetail', { carId: id });
+      navigation.goBack();
     }
   }
 
   return (
-    <FormScreen
-      title={car ? 'Edit car' : 'Add car'}
-      submitLabel="Save car"
-      form={form}
-      onSubmit={saveCar}
-    >
-      <Card>
-        <CarImage car={{ bodyStyle, paint }} height={140} />
-      </Card>
-      <Row gap="md" align="flex-start">
-        <Column flex>
-          <FormTextField
-            control={control}
-            name="year"
-            label="Year"
-            placeholder="2018"
-            inputMode="numeric"
-            maxLength={4}
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('make')}
-          />
-        </Column>
-        <Column flex>
-          <FormTextField
-            control={control}
-            name="make"
-            label="Make"
-            placeholder="Subaru"
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('model')}
-          />
-        </Column>
-      </Row>
-      <Row gap="md" align="flex-start">
-        <Column flex>
-          <FormTextField
-            control={control}
-            name="model"
-            label="Model"
-            placeholder="WRX STI"
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('trim')}
-          />
-        </Column>
-        <Column flex>
-          <FormTextField
-            control={control}
-            name="trim"
-            label="Trim"
-            isOptional
-            placeholder="Limited"
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-        </Column>
-      </Row>
-      <FormChipGroup control={control} name="bodyStyle" label="Body style" options={BODY_STYLES} />
-      <PaintPicker
-        value={paint}
-        onChange={value => form.setValue('paint', value, { shouldDirty: true })}
-      />
-    </FormScreen>
+    <FormProvider {...form}>
+      <FormScreen
+        title={isNew ? 'Add car' : 'Edit car'}
+        submitLabel="Save car"
+        form={form}
+        onSubmit={saveCar}
+      >
+        <Card>
+          <CarImage car={{ bodyStyle, paint }} height={130} />
+        </Card>
+        <CarIdentityFields />
+        <BodyStylePicker
+          value={bodyStyle}
+          paint={paint}
+          onChange={value => form.setValue('bodyStyle', value, AS_EDIT)}
+        />
+        <PaintPicker value={paint} onChange={value => form.setValue('paint', value, AS_EDIT)} />
+        <PriceVisibilitySwitch
+          value={showsPrices}
+          onChange={value => form.setValue('showsPrices', value, AS_EDIT)}
+        />
+        <PhotoField parentId={carId} maxCount={LIMITS.photosPerCar} />
+      </FormScreen>
+    </FormProvider>
   );
 }

@@ -1,37 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { GarageCarCard } from '../../components/garage/GarageCarCard';
+import { GaragePlaceholder } from '../../components/garage/GaragePlaceholder';
+import { SyncBanners } from '../../components/garage/SyncBanners';
+import { IconButton, Screen, ScrollContent, TabHeader } from '../../components/ui';
+import { useGarageRefresh } from '../../hooks/garage/useGarageRefresh';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate';
 import {
-  EmptyState,
-  IconButton,
-  OfflineBanner,
-  Screen,
-  ScrollContent,
-  Skeleton,
-  TabHeader,
-} from '../../components/ui';
-import { selectIsOnline } from '../../store/deviceSlice';
-import { selectCanAddCar, selectCars } from '../../store/garage/garageSelectors';
-import { requestGaragePull } from '../../store/garage/garageSync';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { radius } from '../../theme';
+  selectCanAddCar,
+  selectCars,
+  selectCarSummaries,
+} from '../../store/garage/garageSelectors';
+import { useAppSelector } from '../../store/hooks';
 import { formatCount, joinDetails } from '../../utils/text';
 
 export function GarageScreen() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const requirePremium = usePremiumGate();
+  const refreshGarage = useGarageRefresh();
   const cars = useAppSelector(selectCars);
-  const modCount = useAppSelector(state => Object.keys(state.garage.mods).length);
-  const isLoading = useAppSelector(state => !state.garage.hasLoaded && selectIsOnline(state));
+  const modCount = useAppSelector(selectCarSummaries).reduce((sum, car) => sum + car.modCount, 0);
   const canAddCar = useAppSelector(selectCanAddCar);
   const hasCars = cars.length > 0;
 
-  function addCar(): void {
-    if (canAddCar) {
-      navigation.navigate('CarForm', {});
-    } else {
-      navigation.navigate('Paywall', { benefit: 'garage' });
-    }
-  }
+  const openCarForm = () => navigation.navigate('CarForm', {});
+  const addCar = () => (canAddCar ? openCarForm() : requirePremium('garage', openCarForm));
 
   return (
     <Screen>
@@ -46,20 +38,12 @@ export function GarageScreen() {
           hasCars && <IconButton variant="primary" icon="add" label="Add car" onPress={addCar} />
         }
       />
-      <OfflineBanner message="You're offline. Changes are saved on this phone." />
-      <ScrollContent onRefresh={() => dispatch(requestGaragePull())}>
+      <SyncBanners />
+      <ScrollContent onRefresh={refreshGarage}>
         {cars.map(car => (
           <GarageCarCard key={car.id} car={car} />
         ))}
-        {!hasCars && isLoading && <Skeleton height={290} borderRadius={radius.card} />}
-        {!hasCars && !isLoading && (
-          <EmptyState
-            bodyStyle="hatchback"
-            title="Add your first car"
-            message="Log every mod, see what the build has cost, and plan the next part."
-            action={{ label: 'Add car', icon: 'add', onPress: addCar }}
-          />
-        )}
+        {!hasCars && <GaragePlaceholder onAddCar={addCar} onRetry={refreshGarage} />}
       </ScrollContent>
     </Screen>
   );

@@ -1,85 +1,88 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { parseISO } from 'date-fns';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
 import { v4 as generateId } from 'uuid';
 import type { z } from 'zod';
-import { PartFields } from '../../components/garage/PartFields';
-import { DateField, FormScreen, FormTextField, IconButton } from '../../components/ui';
-import { useDefaultCurrency } from '../../hooks/usePreferences';
+import { ModFields } from '../../components/garage/ModFields';
+import { FormScreen, useToast } from '../../components/ui';
+import { useDefaultCurrency, useUnits } from '../../hooks/usePreferences';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { getPartFormValues, modFormSchema } from '../../services/garage/partForms';
-import { deleteGarageRecord, saveGarageRecord } from '../../store/garage/garageEdits';
+import { useServices } from '../../platform/services';
+import {
+  getPartFormValues,
+  modFormSchema,
+  NO_PHOTO_CHANGES,
+} from '../../services/garage/partForms';
+import {
+  getInstalledModId,
+  installWishItem,
+  saveGarageRecord,
+} from '../../store/garage/garageEdits';
+import { applyPhotoChanges } from '../../store/garage/photoEdits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
+import { convertOdometer } from '../../utils/odometer';
 import { getCalendarDate } from '../../utils/time';
 
 export function ModFormScreen({ navigation, route }: RootStackScreenProps<'ModForm'>) {
-  const { carId, modId } = route.params;
+  const { carId, modId: editedModId, wishItemId } = route.params;
+  const [modId] = useState(
+    () => editedModId ?? (wishItemId ? getInstalledModId(wishItemId) : generateId()),
+  );
   const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const units = useUnits();
   const defaultCurrency = useDefaultCurrency();
-  const mod = useAppSelector(state => state.garage.mods[modId ?? '']);
+  const mod = useAppSelector(state => state.garage.mods[modId]);
+  const wishItem = useAppSelector(state => state.garage.wishItems[wishItemId ?? '']);
+  const odometerMeters = mod?.odometerMeters ?? null;
   const form = useForm({
     resolver: zodResolver(modFormSchema),
     defaultValues: {
-      ...getPartFormValues(mod, mod?.priceCents ?? null, defaultCurrency),
+      ...getPartFormValues(
+        mod ?? wishItem,
+        mod?.priceCents ?? wishItem?.estPriceCents ?? null,
+        defaultCurrency,
+      ),
       date: mod?.date ?? getCalendarDate(new Date()),
+      odometer: odometerMeters === null ? '' : String(convertOdometer(odometerMeters, units)),
+      units,
+      photoChanges: NO_PHOTO_CHANGES,
     },
   });
+  const newModTitle = wishItemId ? 'Mark installed' : 'Add mod';
 
-  function saveMod(fields: z.output<typeof modFormSchema>): void {
+  async function saveMod({
+    photoChanges,
+    ...fields
+  }: z.output<typeof modFormSchema>): Promise<void> {
     dispatch(
-      saveGarageRecord('mods', {
-        ...fields,
-        id: modId ?? generateId(),
-        carId,
-        odometerMeters: mod?.odometerMeters ?? null,
-      }),
+      wishItemId
+        ? installWishItem(wishItemId, { ...fields, carId })
+        : saveGarageRecord('mods', { ...fields, carId, id: modId }),
     );
+    await dispatch(applyPhotoChanges({ carId, modId }, photoChanges));
     dispatch(preferencesChanged({ lastCurrency: fields.currency }));
-    navigation.goBack();
-  }
-
-  function deleteMod(id: string): void {
-    dispatch(deleteGarageRecord('mods', id));
+    if (!editedModId) {
+      haptics.playPattern('success');
+      showToast('Added to the log.', {
+        label: 'View',
+        onPress: () => navigation.navigate('ModDetail', { carId, modId }),
+      });
+    }
     navigation.goBack();
   }
 
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={modId ? 'Edit mod' : 'Add mod'}
+        title={editedModId ? 'Edit mod' : newModTitle}
         submitLabel="Save mod"
         form={form}
         onSubmit={saveMod}
-        headerActions={
-          mod && (
-            <IconButton icon="trash-outline" label="Delete mod" onPress={() => deleteMod(mod.id)} />
-          )
-        }
       >
-        <PartFields priceLabel="Price" />
-        <Controller
-          control={form.control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Installed on"
-              mode="date"
-              value={parseISO(field.value)}
-              maximumDate={new Date()}
-              error={fieldState.error?.message}
-              onChange={date => field.onChange(getCalendarDate(date))}
-            />
-          )}
-        />
-        <FormTextField
-          control={form.control}
-          name="notes"
-          label="Notes"
-          isOptional
-          multiline
-          placeholder="Part number, shop, torque specs…"
-        />
+        <ModFields carId={carId} modId={modId} />
       </FormScreen>
     </FormProvider>
   );

@@ -1,40 +1,37 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { v4 as generateId } from 'uuid';
 import type { z } from 'zod';
 import { PartFields } from '../../components/garage/PartFields';
-import { FormScreen, FormTextField, IconButton } from '../../components/ui';
+import { FormChipGroup, FormScreen, FormTextField } from '../../components/ui';
 import { useDefaultCurrency } from '../../hooks/usePreferences';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { getPartFormValues, wishItemFormSchema } from '../../services/garage/partForms';
-import { deleteGarageRecord, saveGarageRecord } from '../../store/garage/garageEdits';
+import { saveGarageRecord } from '../../store/garage/garageEdits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { preferencesChanged } from '../../store/preferencesSlice';
+import { WISH_PRIORITIES } from '../../theme/garage';
 
 export function WishItemFormScreen({ navigation, route }: RootStackScreenProps<'WishItemForm'>) {
   const { carId, wishItemId } = route.params;
+  const [id] = useState(() => wishItemId ?? generateId());
   const dispatch = useAppDispatch();
   const defaultCurrency = useDefaultCurrency();
-  const item = useAppSelector(state => state.garage.wishItems[wishItemId ?? '']);
+  const item = useAppSelector(state => state.garage.wishItems[id]);
   const form = useForm({
     resolver: zodResolver(wishItemFormSchema),
-    defaultValues: getPartFormValues(item, item?.estPriceCents ?? null, defaultCurrency),
+    defaultValues: {
+      ...getPartFormValues(item, item?.estPriceCents ?? null, defaultCurrency),
+      priority: item?.priority ?? 'next',
+    },
   });
 
   function saveItem(fields: z.output<typeof wishItemFormSchema>): void {
     dispatch(
-      saveGarageRecord('wishItems', {
-        ...fields,
-        id: wishItemId ?? generateId(),
-        carId,
-        source: item?.source ?? 'user',
-        priority: item?.priority ?? 'next',
-      }),
+      saveGarageRecord('wishItems', { ...fields, id, carId, source: item?.source ?? 'user' }),
     );
-    navigation.goBack();
-  }
-
-  function deleteItem(id: string): void {
-    dispatch(deleteGarageRecord('wishItems', id));
+    dispatch(preferencesChanged({ lastCurrency: fields.currency }));
     navigation.goBack();
   }
 
@@ -45,17 +42,14 @@ export function WishItemFormScreen({ navigation, route }: RootStackScreenProps<'
         submitLabel="Save part"
         form={form}
         onSubmit={saveItem}
-        headerActions={
-          item && (
-            <IconButton
-              icon="trash-outline"
-              label="Delete part"
-              onPress={() => deleteItem(item.id)}
-            />
-          )
-        }
       >
         <PartFields priceLabel="Estimated price" isPriceOptional />
+        <FormChipGroup
+          control={form.control}
+          name="priority"
+          label="When"
+          options={WISH_PRIORITIES}
+        />
         <FormTextField
           control={form.control}
           name="notes"

@@ -1,9 +1,10 @@
 import { v4 as generateId } from 'uuid';
 import type { LocalMedia } from '../../platform/media';
 import type { GaragePhoto } from '../../services/api/generated/endpoints';
+import type { PhotoChanges } from '../../services/garage/partForms';
 import type { AppThunk } from '../store';
 import { cancelUpload, keepMedia } from '../uploads/uploadMedia';
-import { deleteWithUndo, saveGarageRecord, saveGarageRecords } from './garageEdits';
+import { deleteGarageRecord, deleteWithUndo, saveGarageRecords } from './garageEdits';
 import { selectPhotos } from './garageSelectors';
 
 export type PhotoParent = Pick<GaragePhoto, 'carId' | 'modId'>;
@@ -14,11 +15,16 @@ export function addPhotos(
   pickedItems: LocalMedia[],
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    for (const pickedItem of pickedItems) {
-      const { uri } = await dispatch(keepMedia(pickedItem));
-      const position = (selectPhotos(getState(), modId ?? carId).at(-1)?.position ?? -1) + 1;
-      dispatch(saveGarageRecord('photos', { id: generateId(), carId, modId, url: uri, position }));
-    }
+    const keptItems = await Promise.all(pickedItems.map(item => dispatch(keepMedia(item))));
+    const firstPosition = (selectPhotos(getState(), modId ?? carId).at(-1)?.position ?? -1) + 1;
+    const photos = keptItems.map(({ uri }, index) => ({
+      id: generateId(),
+      carId,
+      modId,
+      url: uri,
+      position: firstPosition + index,
+    }));
+    dispatch(saveGarageRecords('photos', photos));
   };
 }
 
@@ -47,5 +53,17 @@ export function removePhoto(photoId: string): AppThunk<() => void> {
     }
     cancelUpload(photo.url);
     return dispatch(deleteWithUndo('photos', photo));
+  };
+}
+
+export function applyPhotoChanges(
+  parent: PhotoParent,
+  { addedItems, removedIds }: PhotoChanges,
+): AppThunk<Promise<void>> {
+  return dispatch => {
+    for (const photoId of removedIds) {
+      dispatch(deleteGarageRecord('photos', photoId));
+    }
+    return dispatch(addPhotos(parent, addedItems));
   };
 }

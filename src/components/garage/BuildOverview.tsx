@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Build } from '../../hooks/garage/useBuild';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate';
+import { Avatar, Button, Column, ListRow, Row, RowGroup } from '../ui';
+import { InvestedCard } from './InvestedCard';
+
+/** What sits between a car's gallery and its tabs. */
+export function BuildOverview({ build: { car, owner, mods } }: { build: Build }) {
+  const navigation = useNavigation();
+  const requirePremium = usePremiumGate();
+  const params = { carId: car.id };
+
+  if (owner) {
+    return (
+      <Column gap="md">
+        <RowGroup>
+          <ListRow
+            leading={<Avatar name={owner.displayName} imageUrl={owner.avatarUrl} />}
+            title={owner.displayName}
+            subtitle={`@${owner.handle}`}
+            onPress={() => navigation.navigate('UserProfile', { userId: owner.id })}
+          />
+        </RowGroup>
+        {car.showsPrices && mods.length > 0 && <InvestedCard car={car} mods={mods} />}
+      </Column>
+    );
+  }
+  return (
+    <Column gap="md">
+      <InvestedCard car={car} mods={mods} />
+      <Row gap="sm">
+        <Button
+          variant="secondary"
+          isCompact
+          flex
+          icon="sparkles"
+          label="Ask assistant"
+          onPress={() =>
+            requirePremium('assistant', () => navigation.navigate('Assistant', params))
+          }
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          flex
+          icon="speedometer"
+          label="Scan car"
+          onPress={() => requirePremium('scanner', () => navigation.navigate('Scanner', params))}
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,10 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
+
+// ensure-string uses the global TextDecoder, which Hermes lacks.
+Object.assign(globalThis, { TextDecoder });
+
+/** Decodes UTF-8, UTF-16 with a byte order mark, or Windows-1252. */
+export function decodeText(bytes: Uint8Array): string {
+  return ensureString(bytes);
+}
