@@ -1,6 +1,13 @@
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { createCar, createMod } from './support/garage';
+import {
+  chooseCsv,
+  chooseFiles,
+  createCar,
+  createMod,
+  createWishItem,
+  getGarage,
+} from './support/garage';
 
 test('acceptance 1: a third free car opens the Paywall', async ({ openDevice }) => {
   const account = await createAccount();
@@ -83,4 +90,48 @@ test('a new car and its wishlist item reach the server', async ({ openDevice }) 
   await expect
     .poll(async () => (await account.api.get('/me/garage')).data)
     .toMatchObject({ cars: [{ model: 'Miata' }], wishItems: [{ name: 'Roll bar' }] });
+});
+
+test('a part that is marked installed offline moves to the log on another phone', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const car = await createCar(account);
+  await createWishItem(account, car.id);
+  const device = await openDevice(account);
+  await device.openLink(`cars/${car.id}`);
+  await device.getTab(/Wishlist/).click();
+  await device.getButton(/^Mark installed/).click();
+
+  await device.setOnline(false);
+  await device.getButton('Save mod').click();
+  await device.setOnline(true);
+  await expect.poll(() => getGarage(account)).toMatchObject({ wishItems: [] });
+
+  const otherDevice = await openDevice(account);
+  await otherDevice.openLink(`cars/${car.id}`);
+  await expect(otherDevice.getText('2,400.00 USD')).toBeVisible();
+});
+
+test('2,000 imported rows reach the server, and their export adds nothing', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const car = await createCar(account);
+  const rows = Array.from({ length: 2000 }, (_, index) => `2026-05-01,Öhlins part ${index},10`);
+  const device = await openDevice(account);
+  await device.openLink(`cars/${car.id}`);
+
+  await device.getButton('Import from a spreadsheet').click();
+  await chooseCsv(device, ['Date,Name,Price', ...rows].join('\n'));
+  await device.getButton('Add 2,000 mods').click();
+  await expect.poll(async () => (await getGarage(account)).mods.length).toBe(2000);
+
+  const download = device.page.waitForEvent('download');
+  await device.getButton('Car options').click();
+  await device.getButton('Export mods').click();
+  await device.getButton('Car options').click();
+  await device.getButton('Import mods from CSV').click();
+  await chooseFiles(device, 'Choose file', await (await download).path());
+  await expect(device.getTab('2,000 In the log')).toBeVisible();
 });

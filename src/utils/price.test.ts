@@ -13,6 +13,7 @@ describe('parsePrice', () => {
     ['15,000', 'JPY', 'ja-JP', 15000],
     ['12.345', 'KWD', 'en-US', 12345],
     ['0', 'USD', 'en-US', 0],
+    ['１５０００', 'JPY', 'ja-JP', 15000],
   ])('reads %j in %s and %s as %i', (text, currency, locale, expectedCents) => {
     expect(parsePrice(text, { currency, locale })).toBe(expectedCents);
   });

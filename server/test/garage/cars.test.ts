@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createUser, type TestUser } from '../support/clients.ts';
 import { buildCarInput, createCar, createMod } from '../support/garage.ts';
 import { createBlock } from '../support/relationships.ts';
-import { clock } from '../support/testServer.ts';
+import { clock, db } from '../support/testServer.ts';
 
 async function createUserWithTwoCars(options = {}): Promise<TestUser> {
   const user = await createUser(options);
@@ -26,6 +26,20 @@ describe('car limit', () => {
     const user = await createUserWithTwoCars({ isPremium: true });
 
     expect((await user.put(`/cars/${randomUUID()}`, buildCarInput())).status).toBe(200);
+  });
+
+  it('keeps a third car editable after premium lapses', async () => {
+    const user = await createUserWithTwoCars({ isPremium: true });
+    const car = await createCar(user);
+    await db.query('UPDATE users SET premium_until = $2 WHERE id = $1', [user.id, clock.now()]);
+
+    const response = await user.put(`/cars/${car.id}`, {
+      ...car,
+      model: 'BRZ',
+      updatedAt: clock.getInstantAfter({ seconds: 1 }),
+    });
+
+    expect(response.body.model).toBe('BRZ');
   });
 
   it('leaves a free user with two cars after twenty concurrent requests', async () => {

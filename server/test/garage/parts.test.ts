@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser, type TestUser } from '../support/clients.ts';
-import { buildModInput, createCar, createMod } from '../support/garage.ts';
-import { clock } from '../support/testServer.ts';
+import { buildModInput, buildWishItemInput, createCar, createMod } from '../support/garage.ts';
+import { clock, db } from '../support/testServer.ts';
 
 let owner: TestUser;
 let carId: string;
@@ -27,6 +27,7 @@ describe('PUT /mods/{modId}', () => {
     ['priceCents', 10 ** 12 + 1],
     ['currency', 'ABC'],
     ['name', ' '],
+    ['odometerMeters', -1],
     ['updatedAt', '2027-01-09T14:05:01Z'],
   ])('names the field %s when it is %j', async (field, value) => {
     const response = await owner.put(
@@ -47,16 +48,24 @@ describe('PUT /mods/{modId}', () => {
 
 describe('PUT /wish-items/{wishItemId}', () => {
   it('stores an item without an estimate', async () => {
-    await owner.put(`/wish-items/${randomUUID()}`, {
-      carId,
-      name: 'Turbo',
-      category: 'engine',
-      updatedAt: clock.now(),
-    });
+    await owner.put(`/wish-items/${randomUUID()}`, buildWishItemInput(carId));
 
     expect((await owner.get('/me/garage')).body.wishItems).toMatchObject([
-      { name: 'Turbo', estPriceCents: null, source: 'user' },
+      { name: 'Turbo', estPriceCents: null, source: 'user', priority: 'next' },
     ]);
+  });
+
+  it("refuses a car's 1,001st item", async () => {
+    await db.query(
+      `INSERT INTO wish_items (id, car_id, name, category, currency, source, updated_at)
+       SELECT gen_random_uuid(), $1, 'Part', 'other', 'USD', 'user', now()
+       FROM generate_series(1, 1000)`,
+      [carId],
+    );
+
+    const response = await owner.put(`/wish-items/${randomUUID()}`, buildWishItemInput(carId));
+
+    expect(response.body.code).toBe('wish_item_limit_reached');
   });
 });
 

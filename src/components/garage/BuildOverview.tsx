@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Build } from '../../hooks/garage/useBuild';
 import { usePremiumGate } from '../../hooks/premium/usePremiumGate';
+import { selectMe } from '../../store/account/accountSlice';
+import { useAppSelector } from '../../store/hooks';
 import { Avatar, Button, Column, ListRow, Row, RowGroup } from '../ui';
 import { InvestedCard } from './InvestedCard';
 
@@ -8,7 +10,14 @@ import { InvestedCard } from './InvestedCard';
 export function BuildOverview({ build: { car, owner, mods } }: { build: Build }) {
   const navigation = useNavigation();
   const requirePremium = usePremiumGate();
+  const hasHadPremium = useAppSelector(state => selectMe(state).premiumUntil !== null);
   const params = { carId: car.id };
+
+  function openAssistant(): void {
+    const navigate = () => navigation.navigate('Assistant', params);
+    // The history stays readable after premium lapses.
+    return hasHadPremium ? navigate() : requirePremium('assistant', navigate);
+  }
 
   if (owner) {
     return (
@@ -35,9 +44,7 @@ export function BuildOverview({ build: { car, owner, mods } }: { build: Build })
           flex
           icon="sparkles"
           label="Ask assistant"
-          onPress={() =>
-            requirePremium('assistant', () => navigation.navigate('Assistant', params))
-          }
+          onPress={openAssistant}
         />
         <Button
           variant="secondary"

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDialogs, useToast, type MenuItem } from '../../components/ui';
 import { useServices } from '../../platform/services';
 import { deleteGarageRecord } from '../../store/garage/garageEdits';
-import { useAppDispatch } from '../../store/hooks';
+import { selectCarMods } from '../../store/garage/garageSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { buildAppLink } from '../../utils/appLinks';
 import { formatCarName, formatCarTitle } from '../../utils/carName';
 import { formatModCsv, formatWishlistCsv, getCsvFileName } from '../../utils/garageCsvExport';
@@ -12,7 +13,7 @@ import { useReportMenuItem } from '../useReportMenuItem';
 import type { Build } from './useBuild';
 
 /** Returns a function that opens a car's menu. */
-export function useCarMenu({ car, owner, mods, wishItems }: Build): () => void {
+export function useCarMenu({ car, owner, wishItems }: Build): () => void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { documents, links } = useServices();
@@ -21,6 +22,7 @@ export function useCarMenu({ car, owner, mods, wishItems }: Build): () => void {
   const buildReportItem = useReportMenuItem();
   const csvOptions = { locale: DEVICE_LOCALE, units: useUnits() };
   const carId = car.id;
+  const mods = useAppSelector(state => selectCarMods(state, carId));
 
   function saveCsv(content: 'mods' | 'wishlist', text: string): void {
     documents

@@ -14,6 +14,7 @@ import type { RootStackScreenProps } from '../../navigation/types';
 import { createThemedStyles, useTheme } from '../../theme';
 
 const DISMISS_DISTANCE = 100;
+const MAX_SCALE = 4;
 
 function ViewerImage({ source }: { source: string }) {
   const uri = useMediaUri(source);
@@ -68,6 +69,7 @@ export function PhotoViewerScreen({
       <Gallery
         data={sources}
         initialIndex={initialIndex}
+        maxScale={MAX_SCALE}
         keyExtractor={source => source}
         renderItem={renderImage}
         onIndexChange={setIndex}
