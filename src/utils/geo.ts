@@ -50,3 +50,15 @@ export function getViewport({ lat, lng, latDelta, lngDelta }: MapRegion): Viewpo
     north: Math.min(90, lat + latDelta / 2),
   };
 }
+
+export function isInViewport(
+  { lat, lng }: Coordinates,
+  { west, south, east, north }: Viewport,
+): boolean {
+  const hasLongitude = west > east ? lng >= west || lng <= east : lng >= west && lng <= east;
+  return hasLongitude && lat >= south && lat <= north;
+}
+
+export function scaleRegion(region: MapRegion, factor: number): MapRegion {
+  return { ...region, latDelta: region.latDelta * factor, lngDelta: region.lngDelta * factor };
+}

@@ -7,10 +7,10 @@ import { formatDuration, formatTime } from './time';
 export type MeetSchedule = Pick<MeetSummary, 'startAt' | 'endAt' | 'timeZone'>;
 
 export function getMeetStatus(
-  { startAt, endAt }: MeetSchedule,
+  { startAt, endAt, isCancelled }: MeetSchedule & { isCancelled?: boolean },
   nowMs: number,
 ): MeetSummary['status'] {
-  if (nowMs > Date.parse(endAt)) {
+  if (isCancelled || nowMs > Date.parse(endAt)) {
     return 'ended';
   }
   return nowMs >= Date.parse(startAt) ? 'live' : 'upcoming';
@@ -24,28 +24,47 @@ export function formatMeetTime(instant: string | number, timeZone: string): stri
     : formatDate(instant, { hour: 'numeric', minute: '2-digit', timeZone, timeZoneName: 'short' });
 }
 
-export function formatMeetDay({ startAt, timeZone }: MeetSchedule, nowMs: number): string {
-  const dayOffset = differenceInCalendarDays(
-    toZonedTime(startAt, timeZone),
-    toZonedTime(nowMs, timeZone),
-  );
+/** The number of calendar days from `nowMs` to the start, in the meet's zone. */
+export function getMeetDayOffset({ startAt, timeZone }: MeetSchedule, nowMs: number): number {
+  return differenceInCalendarDays(toZonedTime(startAt, timeZone), toZonedTime(nowMs, timeZone));
+}
+
+export function formatMeetDay(meet: MeetSchedule, nowMs: number): string {
+  const { startAt, timeZone } = meet;
   return (
-    ['Today', 'Tomorrow'][dayOffset] ??
+    ['Yesterday', 'Today', 'Tomorrow'][getMeetDayOffset(meet, nowMs) + 1] ??
     formatDate(startAt, { weekday: 'short', month: 'short', day: 'numeric', timeZone })
   );
 }
 
-export function formatMeetSchedule(meet: MeetSchedule, nowMs: number): string {
-  return `${formatMeetDay(meet, nowMs)}, ${formatTime(meet.startAt, meet.timeZone)} – ${formatMeetTime(meet.endAt, meet.timeZone)}`;
+export function formatMeetStart(meet: MeetSchedule, nowMs: number): string {
+  return `${formatMeetDay(meet, nowMs)}, ${formatMeetTime(meet.startAt, meet.timeZone)}`;
 }
 
-export function formatMeetCountdown(meet: MeetSchedule, nowMs: number): string {
+/** As in "Today, 8:00 – 11:00 AM". */
+export function formatMeetSchedule(meet: MeetSchedule, nowMs: number): string {
+  const start = formatTime(meet.startAt, meet.timeZone);
+  const end = formatMeetTime(meet.endAt, meet.timeZone);
+  const dayPeriod = /\s[AP]M$/.exec(start)?.[0] ?? '';
+  const isSameDay = getMeetDayOffset(meet, Date.parse(meet.endAt)) === 0;
+  const shortStart = isSameDay && end.includes(dayPeriod) ? start.replace(dayPeriod, '') : start;
+  return `${formatMeetDay(meet, nowMs)}, ${shortStart} – ${end}`;
+}
+
+export function formatMeetCountdown(
+  meet: MeetSchedule & { isCancelled?: boolean },
+  nowMs: number,
+): string {
   switch (getMeetStatus(meet, nowMs)) {
     case 'upcoming':
       return `Starts in ${formatDuration(Date.parse(meet.startAt) - nowMs)}`;
     case 'live':
       return `Ends in ${formatDuration(Date.parse(meet.endAt) - nowMs)}`;
     case 'ended':
-      return 'This meet has ended';
+      return meet.isCancelled ? 'Cancelled by the host' : 'This meet has ended';
   }
+}
+
+export function formatWeeklyRepeat(start: Date | string, timeZone?: string): string {
+  return `Every ${formatDate(start, { weekday: 'long', timeZone })}`;
 }

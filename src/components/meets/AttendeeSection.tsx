@@ -1,26 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAttendeeUpdates } from '../../hooks/meets/useAttendeeUpdates';
 import type { Meet } from '../../services/api/generated/endpoints';
-import { useAttendeePagesInfiniteQuery, type AttendeeListArg } from '../../services/api/meetLists';
+import { useAttendeePreviewQuery, type AttendeeListArg } from '../../services/api/meetLists';
 import { radius, spacing } from '../../theme';
-import { formatNumber } from '../../utils/locale';
-import { Column, EmptyState, ErrorState, SegmentedControl, Skeleton, usePagedItems } from '../ui';
-import { ATTENDEE_CARD_WIDTH, AttendeeCard } from './AttendeeCard';
+import { getMeetStatus } from '../../utils/meetTime';
+import { formatAge } from '../../utils/time';
+import { Button, Column, EmptyState, ErrorState, Row, Skeleton, Text } from '../ui';
+import { AttendeeCard } from './AttendeeCard';
+import { AttendeeTabs, getEmptyListText, type AttendeeList } from './AttendeeTabs';
 
-const EMPTY_STATES = {
-  'check-ins': { title: 'Nobody has checked in', message: 'Cars show up here as they arrive.' },
-  rsvps: { title: 'No RSVPs yet', message: 'Be the first to say you are going.' },
-};
+const CARD_WIDTH = 160;
+const CARD_HEIGHT = 142;
+const IMAGE_HEIGHT = 90;
 
-function AttendeeCarousel({ meetId, list }: AttendeeListArg) {
-  const query = useAttendeePagesInfiniteQuery({ meetId, list });
-  const attendees = usePagedItems(query);
+function AttendeeCarousel({
+  isEnded,
+  nowMs,
+  ...listArg
+}: AttendeeListArg & { isEnded: boolean; nowMs: number }) {
+  const { currentData: page, error, refetch } = useAttendeePreviewQuery(listArg);
+  useAttendeeUpdates(listArg);
+  const showsArrival = listArg.list === 'check-ins' && !isEnded;
 
-  if (!attendees && query.error) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (!page && error) {
+    return <ErrorState error={error} onRetry={refetch} />;
   }
-  if (attendees?.length === 0) {
-    return <EmptyState {...EMPTY_STATES[list]} />;
+  if (page?.items.length === 0) {
+    return <EmptyState icon="car-sport-outline" {...getEmptyListText(listArg.list, isEnded)} />;
   }
   return (
     <ScrollView
@@ -28,12 +36,20 @@ function AttendeeCarousel({ meetId, list }: AttendeeListArg) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.carousel}
     >
-      {attendees?.map(attendee => <AttendeeCard key={attendee.id} attendee={attendee} />) ??
+      {page?.items.map(attendee => (
+        <AttendeeCard
+          key={attendee.id}
+          attendee={attendee}
+          imageHeight={IMAGE_HEIGHT}
+          note={showsArrival ? formatAge(attendee.at, nowMs) : undefined}
+          style={styles.card}
+        />
+      )) ??
         [0, 1, 2].map(index => (
           <Skeleton
             key={index}
-            width={ATTENDEE_CARD_WIDTH}
-            height={136}
+            width={CARD_WIDTH}
+            height={CARD_HEIGHT}
             borderRadius={radius.card}
           />
         ))}
@@ -41,32 +57,36 @@ function AttendeeCarousel({ meetId, list }: AttendeeListArg) {
   );
 }
 
-export function AttendeeSection({ meet }: { meet: Meet }) {
-  const [list, setList] = useState<AttendeeListArg['list']>(
-    meet.status === 'upcoming' ? 'rsvps' : 'check-ins',
-  );
+export function AttendeeSection({ meet, nowMs }: { meet: Meet; nowMs: number }) {
+  const navigation = useNavigation();
+  const status = getMeetStatus(meet, nowMs);
+  const isEnded = status === 'ended';
+  const hasOpened = meet.presentCount > 0 || (status !== 'upcoming' && !meet.isCancelled);
+  const [chosenList, setChosenList] = useState<AttendeeList>();
+  const list = chosenList ?? (hasOpened ? 'check-ins' : 'rsvps');
+
   return (
     <Column>
       <Column paddingHorizontal="lg">
-        <SegmentedControl
-          segments={[
-            { value: 'check-ins', label: `Here now · ${formatNumber(meet.presentCount)}` },
-            { value: 'rsvps', label: `Going · ${formatNumber(meet.rsvpCount)}` },
-          ]}
-          value={list}
-          onChange={setList}
-        />
+        <Row justify="space-between">
+          <Text role="heading" variant="section">
+            The lineup
+          </Text>
+          <Button
+            variant="link"
+            isCompact
+            label="See all"
+            onPress={() => navigation.navigate('MeetAttendees', { meetId: meet.id, list })}
+          />
+        </Row>
+        <AttendeeTabs meet={meet} isEnded={isEnded} value={list} onChange={setChosenList} />
       </Column>
-      <AttendeeCarousel meetId={meet.id} list={list} />
+      <AttendeeCarousel key={list} meetId={meet.id} list={list} isEnded={isEnded} nowMs={nowMs} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  carousel: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
-  },
+  carousel: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  card: { width: CARD_WIDTH },
 });

@@ -1,70 +1,95 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDistanceLabel } from '../../hooks/meets/useDistanceLabel';
 import type { MeetSummary } from '../../services/api/generated/endpoints';
-import { radius, size } from '../../theme';
+import { radius, size, useTheme } from '../../theme';
 import { MEET_TYPES } from '../../theme/meetTypes';
 import { formatDate, formatNumber } from '../../utils/locale';
-import { formatMeetTime, getMeetStatus } from '../../utils/meetTime';
+import { formatMeetTime, getMeetDayOffset, getMeetStatus } from '../../utils/meetTime';
 import { joinDetails } from '../../utils/text';
 import { Badge, Card, Column, Icon, Row, Text } from '../ui';
+import { formatPresence } from './meetLabels';
 
-function MeetDateTile({ meet: { type, startAt, timeZone } }: { meet: MeetSummary }) {
+interface MeetCardProps {
+  meet: MeetSummary;
+  nowMs: number;
+}
+
+const DAYS_PER_WEEK = 7;
+
+/** Names the weekday within the coming week, and the month otherwise. */
+function DateTile({ meet, nowMs }: MeetCardProps) {
+  const { colors } = useTheme();
+  const { type, startAt, timeZone } = meet;
+  const isEnded = getMeetStatus(meet, nowMs) === 'ended';
+  const showsWeekday = !isEnded && getMeetDayOffset(meet, nowMs) < DAYS_PER_WEEK;
+  const color = isEnded ? 'textMuted' : 'onPrimary';
+  const backgroundColor = isEnded ? colors.surfaceMuted : MEET_TYPES[type].fill;
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={[styles.dateTile, { backgroundColor: MEET_TYPES[type].fill }]}
-    >
-      <Text variant="overline" color="onPrimary" allowFontScaling={false}>
-        {formatDate(startAt, { weekday: 'short', timeZone })}
+    <Column align="center" justify="center" style={[styles.dateTile, { backgroundColor }]}>
+      <Text variant="overline" color={color} allowFontScaling={false}>
+        {formatDate(
+          startAt,
+          showsWeekday ? { weekday: 'short', timeZone } : { month: 'short', timeZone },
+        )}
       </Text>
-      <Text variant="figure" color="onPrimary" allowFontScaling={false} style={styles.day}>
+      <Text variant="figure" color={color} allowFontScaling={false} style={styles.day}>
         {formatDate(startAt, { day: 'numeric', timeZone })}
       </Text>
     </Column>
   );
 }
 
-/** A meet in a list. Opens Meet detail. */
-export function MeetCard({ meet, nowMs }: { meet: MeetSummary; nowMs: number }) {
-  const navigation = useNavigation();
-  const distanceLabel = useDistanceLabel(meet);
-  const isLive = getMeetStatus(meet, nowMs) === 'live';
-  const details = isLive
-    ? joinDetails(`Until ${formatMeetTime(meet.endAt, meet.timeZone)}`, distanceLabel)
-    : joinDetails(
+function formatDetails({ meet, nowMs }: MeetCardProps, distanceLabel: string | undefined): string {
+  switch (getMeetStatus(meet, nowMs)) {
+    case 'upcoming':
+      return joinDetails(
         formatMeetTime(meet.startAt, meet.timeZone),
         distanceLabel,
         meet.rsvpCount > 0 && `${formatNumber(meet.rsvpCount)} going`,
       );
+    case 'live':
+      return joinDetails(`Until ${formatMeetTime(meet.endAt, meet.timeZone)}`, distanceLabel);
+    case 'ended':
+      return meet.isCancelled ? meet.placeName : joinDetails('Ended', meet.placeName);
+  }
+}
 
+function StatusAccessory({ meet, nowMs }: MeetCardProps) {
+  if (meet.isCancelled) {
+    return <Badge tone="danger" label="Cancelled" />;
+  }
+  return getMeetStatus(meet, nowMs) === 'live' ? (
+    <Badge tone="success" hasDot isUppercase label={formatPresence(meet.presentCount)} />
+  ) : (
+    <Icon name="chevron-forward" size={18} color="textMuted" />
+  );
+}
+
+/** A meet in a list. Opens Meet detail. `children` appear below the summary. */
+export const MeetCard = memo(({ children, ...props }: MeetCardProps & { children?: ReactNode }) => {
+  const { meet } = props;
+  const navigation = useNavigation();
+  const distanceLabel = useDistanceLabel(meet);
   return (
     <Card onPress={() => navigation.navigate('MeetDetail', { meetId: meet.id })}>
       <Row gap="md" padding="md">
-        <MeetDateTile meet={meet} />
+        <DateTile {...props} />
         <Column flex>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {meet.title}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {details}
+            {formatDetails(props, distanceLabel)}
           </Text>
         </Column>
-        {isLive ? (
-          <Badge
-            tone="success"
-            hasDot
-            isUppercase
-            label={`${formatNumber(meet.presentCount)} here`}
-          />
-        ) : (
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        )}
+        <StatusAccessory {...props} />
       </Row>
+      {children}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dateTile: { width: size.control, height: size.control, borderRadius: radius.field },

@@ -4,8 +4,8 @@ import type { MeetType } from '../../services/api/generated/endpoints';
 import { applyOpacity, createThemedStyles, radius, spacing } from '../../theme';
 import { MEET_TYPES } from '../../theme/meetTypes';
 import type { Coordinates } from '../../utils/geo';
-import { formatNumber } from '../../utils/locale';
 import { Icon, Text } from '../ui';
+import { formatPresence } from './meetLabels';
 
 interface MeetMarkerProps {
   coordinates: Coordinates;
@@ -25,10 +25,10 @@ export function MeetMarker({ type, presentCount, ...markerProps }: MeetMarkerPro
   return (
     <MapMarker
       {...markerProps}
-      width={isLive ? 124 : 44}
+      width={isLive ? 132 : 44}
       height={isLive ? 54 : 48}
       anchor="bottom"
-      zIndex={isLive ? 2 : 1}
+      zIndex={isLive ? 3 : 1}
       contentKey={`${type} ${presentCount}`}
     >
       <View style={styles.marker}>
@@ -38,7 +38,7 @@ export function MeetMarker({ type, presentCount, ...markerProps }: MeetMarkerPro
             <Icon name={icon} size={17} color="onPrimary" />
             {isLive && (
               <Text variant="label" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
-                {presentCount > 0 ? `${formatNumber(presentCount)} here` : 'Live'}
+                {formatPresence(presentCount)}
               </Text>
             )}
           </View>
@@ -48,9 +48,10 @@ export function MeetMarker({ type, presentCount, ...markerProps }: MeetMarkerPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   marker: { alignItems: 'center' },
   bubble: {
+    ...floatingShadow,
     minWidth: 40,
     height: 40,
     flexDirection: 'row',

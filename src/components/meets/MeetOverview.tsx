@@ -1,33 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDistanceLabel } from '../../hooks/meets/useDistanceLabel';
-import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../platform/services';
 import type { Meet } from '../../services/api/generated/endpoints';
+import { buildMapsUrl } from '../../services/meets/meetLinks';
 import { MEET_TYPES } from '../../theme/meetTypes';
 import { formatNumber } from '../../utils/locale';
-import { formatMeetCountdown, formatMeetSchedule, getMeetStatus } from '../../utils/meetTime';
+import {
+  formatMeetCountdown,
+  formatMeetSchedule,
+  formatWeeklyRepeat,
+  getMeetStatus,
+} from '../../utils/meetTime';
 import { joinDetails } from '../../utils/text';
-import { Avatar, Badge, Column, ListRow, Row, Text } from '../ui';
+import { Avatar, Badge, Button, Column, ListRow, Row, Text, useToast } from '../ui';
 
-export function MeetOverview({ meet }: { meet: Meet }) {
-  const nowMs = useNow();
+interface MeetOverviewProps {
+  meet: Meet;
+  nowMs: number;
+}
+
+function MeetBadges({ meet, nowMs }: MeetOverviewProps) {
+  const status = getMeetStatus(meet, nowMs);
+  const { label, icon, tone } = MEET_TYPES[meet.type];
+  return (
+    <Row gap="sm" style={styles.badges}>
+      {status === 'live' && <Badge label="Live" tone="success" hasDot isUppercase />}
+      {status === 'ended' && !meet.isCancelled && <Badge label="Ended" isUppercase />}
+      {meet.isCancelled && (
+        <Badge label="Cancelled" tone="danger" icon="close-circle" isUppercase />
+      )}
+      <Badge label={label} icon={icon} tone={tone} isUppercase />
+      {meet.visibility === 'followers' && (
+        <Badge label="Followers only" icon="lock-closed" isUppercase />
+      )}
+    </Row>
+  );
+}
+
+function PlaceRow({ meet }: { meet: Meet }) {
+  const { links } = useServices();
+  const { showToast } = useToast();
   const distanceLabel = useDistanceLabel(meet);
-  const { label, icon } = MEET_TYPES[meet.type];
+
+  function openMaps(): void {
+    links.openUrl(buildMapsUrl(meet)).catch(() => showToast("There's no maps app on this phone."));
+  }
+
+  return (
+    <ListRow
+      icon="location-outline"
+      title={meet.placeName}
+      subtitle={distanceLabel && `${distanceLabel} away`}
+      trailing={<Button variant="link" isCompact label="Open in Maps" onPress={openMaps} />}
+    />
+  );
+}
+
+export function MeetOverview({ meet, nowMs }: MeetOverviewProps) {
+  const navigation = useNavigation();
+  const { host } = meet;
+  const isEnded = getMeetStatus(meet, nowMs) === 'ended';
+  const isRepeating = isEnded ? meet.nextMeetId !== null : meet.repeatsWeekly;
 
   return (
     <Column gap="sm" paddingHorizontal="lg">
-      <Row gap="sm">
-        {getMeetStatus(meet, nowMs) === 'live' && (
-          <Badge label="Live" tone="success" hasDot isUppercase />
-        )}
-        <Badge
-          label={label}
-          icon={icon}
-          tone={meet.type === 'coffee' ? 'warning' : 'accent'}
-          isUppercase
-        />
-        {meet.visibility === 'followers' && (
-          <Badge label="Followers only" icon="lock-closed" isUppercase />
-        )}
-      </Row>
+      <MeetBadges meet={meet} nowMs={nowMs} />
       <Text role="heading" variant="heading">
         {meet.title}
       </Text>
@@ -35,19 +73,24 @@ export function MeetOverview({ meet }: { meet: Meet }) {
         <ListRow
           icon="time-outline"
           title={formatMeetSchedule(meet, nowMs)}
-          subtitle={formatMeetCountdown(meet, nowMs)}
+          subtitle={joinDetails(
+            formatMeetCountdown(meet, nowMs),
+            isRepeating && formatWeeklyRepeat(meet.startAt, meet.timeZone),
+          )}
         />
+        <PlaceRow meet={meet} />
         <ListRow
-          icon="location-outline"
-          title={meet.placeName}
-          subtitle={distanceLabel && `${distanceLabel} away`}
-        />
-        <ListRow
-          leading={<Avatar name={meet.host.displayName} imageUrl={meet.host.avatarUrl} />}
-          title={`Hosted by ${meet.host.displayName}`}
-          subtitle={joinDetails(`@${meet.host.handle}`, `${formatNumber(meet.rsvpCount)} going`)}
+          leading={<Avatar name={host.displayName} imageUrl={host.avatarUrl} />}
+          title={`Hosted by ${host.displayName}`}
+          subtitle={joinDetails(
+            `@${host.handle}`,
+            !isEnded && `${formatNumber(meet.rsvpCount)} going`,
+          )}
+          onPress={() => navigation.navigate('UserProfile', { userId: host.id })}
         />
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexWrap: 'wrap' } });

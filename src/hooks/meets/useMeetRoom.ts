@@ -1,32 +1,33 @@
 import { useEffect } from 'react';
 import { api } from '../../services/api/generated/endpoints';
+import { getMeetTag, MEET_LISTS_TAG } from '../../services/api/meetLists';
+import { joinMeetRoom } from '../../services/meets/meetRooms';
 import { selectIsSocketConnected } from '../../store/deviceSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
+import { applyPresence } from '../../store/meets/applyPresence';
 import { useRuntime } from '../useRuntime';
 import { useServerEvent } from '../useServerEvent';
 
-/** Joins a meet's room, again after each reconnect, and keeps the cached meet current. */
+/** Holds a meet's room while mounted, and joins it again after each reconnect. */
 export function useMeetRoom(meetId: string): void {
-  const { realtime } = useRuntime();
-  const dispatch = useAppDispatch();
+  const { realtime, store } = useRuntime();
   const isSocketConnected = useAppSelector(selectIsSocketConnected);
 
   useEffect(() => {
     if (!isSocketConnected) {
       return undefined;
     }
-    realtime.sendEvent('meet:join', { meetId });
-    return () => realtime.sendEvent('meet:leave', { meetId });
-  }, [realtime, meetId, isSocketConnected]);
+    return joinMeetRoom(realtime, meetId, presence => store.dispatch(applyPresence(presence)));
+  }, [realtime, store, meetId, isSocketConnected]);
 
-  useServerEvent('meet:presence', ({ meetId: changedMeetId, ...counts }) => {
-    dispatch(
-      api.util.updateQueryData('getMeet', { meetId: changedMeetId }, meet => ({
-        ...meet,
-        ...counts,
-      })),
-    );
+  useServerEvent('meet:presence', presence => {
+    if (presence.meetId === meetId) {
+      store.dispatch(applyPresence(presence));
+    }
   });
-  useServerEvent('meet:checkin', () => dispatch(api.util.invalidateTags(['Meets'])));
-  useServerEvent('meet:updated', () => dispatch(api.util.invalidateTags(['Meets'])));
+  useServerEvent('meet:updated', event => {
+    if (event.meetId === meetId) {
+      store.dispatch(api.util.invalidateTags([getMeetTag(meetId), MEET_LISTS_TAG]));
+    }
+  });
 }

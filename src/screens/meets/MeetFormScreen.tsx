@@ -2,31 +2,30 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { v4 as generateId } from 'uuid';
-import { DateTimeField } from '../../components/meets/DateTimeField';
-import { PlaceField } from '../../components/meets/PlaceField';
+import { MapPointField } from '../../components/map/MapPointField';
+import { MeetMarker } from '../../components/meets/MeetMarker';
+import { MeetScheduleFields } from '../../components/meets/MeetScheduleFields';
 import {
-  FormChipGroup,
+  Banner,
   FormOptionCards,
   FormScreen,
   FormTextField,
   type CardOption,
 } from '../../components/ui';
 import type { RootStackScreenProps } from '../../navigation/types';
-import {
-  useCreateMeetMutation,
-  useUpdateMeetMutation,
-  type MeetVisibility,
-} from '../../services/api/generated/endpoints';
+import type { MeetVisibility } from '../../services/api/generated/endpoints';
+import { useCreateMeetMutation, useUpdateMeetMutation } from '../../services/meets/meetApi';
 import {
   getEditedMeetValues,
   getNewMeetValues,
+  getRepeatedMeetValues,
   meetFormSchema,
   type MeetFormOutput,
   type MeetFormValues,
 } from '../../services/meets/meetForm';
 import { selectMe } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
-import { MEET_TYPE_OPTIONS } from '../../theme/meetTypes';
+import { STREET_SPAN_DEGREES } from '../../utils/geo';
 
 const VISIBILITY_OPTIONS: CardOption<MeetVisibility>[] = [
   {
@@ -44,17 +43,27 @@ const VISIBILITY_OPTIONS: CardOption<MeetVisibility>[] = [
 ];
 
 export function MeetFormScreen({ navigation, route }: RootStackScreenProps<'MeetForm'>) {
-  const { meet, region } = route.params;
+  const { meet, template, region } = route.params;
   const me = useAppSelector(selectMe);
   const [newMeetId] = useState(() => generateId());
   const [createMeet] = useCreateMeetMutation();
   const [updateMeet] = useUpdateMeetMutation();
+
+  function getInitialValues(): Partial<MeetFormValues> {
+    if (meet) {
+      return getEditedMeetValues(meet);
+    }
+    return template
+      ? getRepeatedMeetValues(template, new Date())
+      : getNewMeetValues(me.isPrivate, new Date());
+  }
+
   const form = useForm<MeetFormValues, unknown, MeetFormOutput>({
     resolver: zodResolver(meetFormSchema),
-    defaultValues: meet ? getEditedMeetValues(meet) : getNewMeetValues(me.isPrivate, new Date()),
+    defaultValues: getInitialValues(),
   });
   const { control } = form;
-  const type = form.watch('type');
+  const [type, visibility] = form.watch(['type', 'visibility']);
 
   return (
     <FormScreen
@@ -75,18 +84,24 @@ export function MeetFormScreen({ navigation, route }: RootStackScreenProps<'Meet
         control={control}
         name="title"
         label="Title"
-        placeholder="Sunday Cars & Coffee"
+        placeholder="Saturday Cars & Coffee"
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <FormChipGroup control={control} name="type" label="Type" options={MEET_TYPE_OPTIONS} />
+      <MeetScheduleFields control={control} hasDefaultTimes={!meet && !template} />
       <Controller
         control={control}
         name="coordinates"
         render={({ field, fieldState }) => (
-          <PlaceField
+          <MapPointField
+            label="Place"
+            pickerTitle="Tap where people should park"
             value={field.value}
-            type={type}
+            spanDegrees={STREET_SPAN_DEGREES}
+            height={148}
+            renderMarker={coordinates => (
+              <MeetMarker coordinates={coordinates} type={type} label="Chosen place" />
+            )}
             initialRegion={region}
             error={fieldState.error?.message}
             onChange={field.onChange}
@@ -99,31 +114,6 @@ export function MeetFormScreen({ navigation, route }: RootStackScreenProps<'Meet
         label="Place name"
         placeholder="Museum Campus, south lot"
         returnKeyType="done"
-      />
-      <Controller
-        control={control}
-        name="startAt"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            label="Start"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="endAt"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            label="End"
-            hint="Times are local to the place."
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
       />
       <FormTextField
         control={control}
@@ -139,6 +129,12 @@ export function MeetFormScreen({ navigation, route }: RootStackScreenProps<'Meet
         label="Who can see it?"
         options={VISIBILITY_OPTIONS}
       />
+      {me.isPrivate && visibility === 'public' && (
+        <Banner
+          icon="eye-outline"
+          message="Your profile is private, but everyone will see your name on this meet."
+        />
+      )}
     </FormScreen>
   );
 }

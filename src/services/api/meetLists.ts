@@ -13,17 +13,44 @@ export interface AttendeeListArg {
 
 export type MyMeetListArg = Pick<ListMyMeetsApiArg, 'list'>;
 
-export const { useAttendeePagesInfiniteQuery, useMyMeetPagesInfiniteQuery } = api.injectEndpoints({
+const ATTENDEE_PREVIEW_COUNT = 10;
+
+// Invalidating the whole Meets tag would also drop the cached meets that the app shows offline.
+export const MEET_LISTS_TAG = { type: 'Meets', id: 'lists' } as const;
+
+export function getMeetTag(meetId: string): { type: 'Meets'; id: string } {
+  return { type: 'Meets', id: meetId };
+}
+
+export function getAttendeeListTag({ meetId, list }: AttendeeListArg): {
+  type: 'Meets';
+  id: string;
+} {
+  return { type: 'Meets', id: `${meetId}/${list}` };
+}
+
+export const {
+  useAttendeePreviewQuery,
+  useAttendeePagesInfiniteQuery,
+  useMyMeetPagesInfiniteQuery,
+} = api.injectEndpoints({
   endpoints: build => ({
+    attendeePreview: build.query<AttendeePage, AttendeeListArg>({
+      query: ({ meetId, list }) => ({
+        url: `/meets/${meetId}/${list}`,
+        params: { limit: ATTENDEE_PREVIEW_COUNT },
+      }),
+      providesTags: (_page, _error, arg) => [getMeetTag(arg.meetId), getAttendeeListTag(arg)],
+    }),
     attendeePages: build.infiniteQuery<AttendeePage, AttendeeListArg, PageCursor>({
       ...definePagedQuery(({ meetId, list }: AttendeeListArg) => ({
         url: `/meets/${meetId}/${list}`,
       })),
-      providesTags: ['Meets'],
+      providesTags: (_pages, _error, arg) => [getMeetTag(arg.meetId), getAttendeeListTag(arg)],
     }),
     myMeetPages: build.infiniteQuery<MeetPage, MyMeetListArg, PageCursor>({
       ...definePagedQuery((params: MyMeetListArg) => ({ url: '/me/meets', params })),
-      providesTags: ['Meets'],
+      providesTags: [MEET_LISTS_TAG],
     }),
   }),
 });

@@ -5,6 +5,7 @@ import { getDistanceMeters, type Coordinates } from '../../utils/geo';
 import {
   formatMeetDay,
   formatMeetTime,
+  getMeetDayOffset,
   getMeetStatus,
   type MeetSchedule,
 } from '../../utils/meetTime';
@@ -13,6 +14,8 @@ import { LIMITS } from '../api/generated/limits';
 
 const MAX_FIX_AGE_MS = MINUTE_MS;
 
+export const PERMISSION_REASON = 'Allow location access to check in.';
+
 export interface CheckInConditions {
   meet: MeetSchedule & Coordinates;
   permission: PermissionStatus;
@@ -20,6 +23,21 @@ export interface CheckInConditions {
   isOnline: boolean;
   nowMs: number;
   units: UnitSystem;
+}
+
+function describeOpening(opening: MeetSchedule, nowMs: number): string {
+  const day =
+    ['today', 'tomorrow'][getMeetDayOffset(opening, nowMs)] ?? formatMeetDay(opening, nowMs);
+  return `Check-in opens ${day} at ${formatMeetTime(opening.startAt, opening.timeZone)}.`;
+}
+
+function describeDistance(distanceMeters: number, units: UnitSystem): string {
+  const distance = formatDistance(distanceMeters, units);
+  const radius = formatDistance(LIMITS.checkInRadiusMeters, units);
+  // Rounding can make the two read the same.
+  const qualifier = distance === radius ? 'just over ' : '';
+  const imperialRadius = units === 'imperial' ? ` (${radius})` : '';
+  return `You're ${qualifier}${distance} away. Check in within ${LIMITS.checkInRadiusMeters} m${imperialRadius}.`;
 }
 
 /** Returns why check-in is disabled, in the user's words, or null if it is possible. */
@@ -34,26 +52,21 @@ export function getCheckInDisabledReason({
   if (getMeetStatus(meet, nowMs) === 'ended') {
     return 'This meet has ended.';
   }
-  const opensAt = new Date(
-    Date.parse(meet.startAt) - LIMITS.checkInLeadMinutes * MINUTE_MS,
-  ).toISOString();
-  if (nowMs < Date.parse(opensAt)) {
-    return `Check-in opens: ${formatMeetDay({ ...meet, startAt: opensAt }, nowMs)}, ${formatMeetTime(opensAt, meet.timeZone)}`;
+  const opensAtMs = Date.parse(meet.startAt) - LIMITS.checkInLeadMinutes * MINUTE_MS;
+  if (nowMs < opensAtMs) {
+    return describeOpening({ ...meet, startAt: new Date(opensAtMs).toISOString() }, nowMs);
   }
   if (!isOnline) {
     return "You're offline. Check in once you have a connection.";
   }
   if (permission !== 'granted') {
-    return 'Allow location access to check in.';
+    return PERMISSION_REASON;
   }
   if (!fix || nowMs - fix.timestamp >= MAX_FIX_AGE_MS) {
     return 'Finding your location…';
   }
   const distanceMeters = getDistanceMeters(fix, meet);
-  if (distanceMeters > LIMITS.checkInRadiusMeters) {
-    const imperialRadius =
-      units === 'imperial' ? ` (${formatDistance(LIMITS.checkInRadiusMeters, units)})` : '';
-    return `You're ${formatDistance(distanceMeters, units)} away. Check in within ${LIMITS.checkInRadiusMeters} m${imperialRadius}.`;
-  }
-  return null;
+  return distanceMeters > LIMITS.checkInRadiusMeters
+    ? describeDistance(distanceMeters, units)
+    : null;
 }

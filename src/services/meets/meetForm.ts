@@ -1,15 +1,25 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { addDays, addHours, setHours, startOfDay } from 'date-fns';
+import { addHours, addWeeks, setDay, setHours, startOfDay } from 'date-fns';
 import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 import { z } from 'zod';
 import type { Coordinates } from '../../utils/geo';
-import { HOUR_MS } from '../../utils/time';
+import { formatMeetTime } from '../../utils/meetTime';
+import { formatTime, HOUR_MS } from '../../utils/time';
 import type { Meet, MeetType, MeetVisibility } from '../api/generated/endpoints';
 import { LIMITS } from '../api/generated/limits';
 import { MEET_ERROR_MESSAGES } from '../errorMessages/meets';
 import { createNameRule, longTextRule } from '../formRules';
 
-export function getTimeZoneAt({ lat, lng }: Coordinates): string {
+const SATURDAY = 6;
+
+const USUAL_TIMES: Record<MeetType, { startHour: number; durationHours: number }> = {
+  coffee: { startHour: 8, durationHours: 3 },
+  night: { startHour: 20, durationHours: 3 },
+  track: { startHour: 9, durationHours: 8 },
+  other: { startHour: 12, durationHours: 3 },
+};
+
+function getTimeZoneAt({ lat, lng }: Coordinates): string {
   return lookUpTimeZone(lat, lng);
 }
 
@@ -28,6 +38,7 @@ export const meetFormSchema = z
     endAt: z.date(),
     description: longTextRule,
     visibility: z.custom<MeetVisibility>(),
+    repeatsWeekly: z.boolean(),
   })
   .transform(({ coordinates, startAt, endAt, ...fields }) => ({
     ...fields,
@@ -47,39 +58,69 @@ export const meetFormSchema = z
 export type MeetFormValues = z.input<typeof meetFormSchema>;
 export type MeetFormOutput = z.output<typeof meetFormSchema>;
 
+type MeetFormTimes = Pick<MeetFormValues, 'startAt' | 'endAt'>;
+
+/** Keeps the duration. */
+export function moveStart(times: MeetFormTimes, startAt: Date): MeetFormTimes {
+  const durationMs = times.endAt.getTime() - times.startAt.getTime();
+  return { startAt, endAt: new Date(startAt.getTime() + durationMs) };
+}
+
+/** The first start after `now` that has the weekday and time of `start` and is not before it. */
+function getNextWeeklyStart(start: Date, now: Date): Date {
+  let nextStart = start;
+  while (nextStart <= now) {
+    nextStart = addWeeks(nextStart, 1);
+  }
+  return nextStart;
+}
+
+/** The usual hours of `type`, on the coming Saturday. */
+export function getDefaultTimes(type: MeetType, now: Date): MeetFormTimes {
+  const { startHour, durationHours } = USUAL_TIMES[type];
+  const startAt = getNextWeeklyStart(setHours(startOfDay(setDay(now, SATURDAY)), startHour), now);
+  return { startAt, endAt: addHours(startAt, durationHours) };
+}
+
 export function getNewMeetValues(isHostPrivate: boolean, now: Date): Partial<MeetFormValues> {
-  const startAt = setHours(startOfDay(addDays(now, 1)), 9);
   return {
     title: '',
     type: 'coffee',
     placeName: '',
     description: '',
-    startAt,
-    endAt: addHours(startAt, 3),
+    ...getDefaultTimes('coffee', now),
+    repeatsWeekly: false,
     visibility: isHostPrivate ? 'followers' : 'public',
   };
 }
 
-export function getEditedMeetValues({
-  title,
-  type,
-  lat,
-  lng,
-  placeName,
-  description,
-  visibility,
-  startAt,
-  endAt,
-  timeZone,
-}: Meet): MeetFormValues {
+export function getEditedMeetValues(meet: Meet): MeetFormValues {
+  const { title, type, lat, lng, placeName, description, visibility, repeatsWeekly } = meet;
   return {
     title,
     type,
     placeName,
     description,
     visibility,
+    repeatsWeekly,
     coordinates: { lat, lng },
-    startAt: toZonedTime(startAt, timeZone),
-    endAt: toZonedTime(endAt, timeZone),
+    startAt: toZonedTime(meet.startAt, meet.timeZone),
+    endAt: toZonedTime(meet.endAt, meet.timeZone),
   };
+}
+
+/** The values of "Host again": the same weekday and local time, in a later week. */
+export function getRepeatedMeetValues(meet: Meet, now: Date): MeetFormValues {
+  const values = getEditedMeetValues(meet);
+  const startAt = getNextWeeklyStart(addWeeks(values.startAt, 1), toZonedTime(now, meet.timeZone));
+  return { ...values, ...moveStart(values, startAt), repeatsWeekly: false };
+}
+
+/** Explains the entered times if the place's clock differs from the phone's. */
+export function getTimeZoneHint(startAt: Date, place: Coordinates): string | undefined {
+  const timeZone = getTimeZoneAt(place);
+  const startMs = fromZonedTime(startAt, timeZone).getTime();
+  return startMs === startAt.getTime()
+    ? undefined
+    : `Times are local to the place: ${formatMeetTime(startMs, timeZone)} is ${formatTime(startMs)} for you.`;
 }

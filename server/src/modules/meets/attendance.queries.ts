@@ -44,6 +44,17 @@ export async function updateCheckOut(
   );
 }
 
+export async function updateAttendeeCar(
+  db: Queryable,
+  { meetId, userId, carId }: Omit<NewAttendance, 'at'>,
+): Promise<void> {
+  await db.query(
+    `WITH rsvp AS (UPDATE rsvps SET car_id = $3 WHERE meet_id = $1 AND user_id = $2)
+     UPDATE check_ins SET car_id = $3 WHERE meet_id = $1 AND user_id = $2`,
+    [meetId, userId, carId],
+  );
+}
+
 export async function updateAllCheckOuts(db: Queryable, meetId: string, now: Date): Promise<void> {
   await db.query(
     'UPDATE check_ins SET checked_out_at = $2 WHERE meet_id = $1 AND checked_out_at IS NULL',

@@ -86,4 +86,15 @@ export const attendanceRoutes = [
     handle: ({ userId, params, query }, context) =>
       listCheckIns(context, userId, params.meetId, query),
   }),
+  defineRoute({
+    operationId: 'changeMeetCar',
+    summary: "Change the car of the caller's RSVP and check-in",
+    tags,
+    method: 'put',
+    path: '/meets/{meetId}/car',
+    params: meetParamsSchema,
+    body: rsvpInputSchema,
+    response: meetSchema,
+    handle: ({ userId, params, body }, context) => changeCar(context, userId, params.meetId, body),
+  }),
 ];

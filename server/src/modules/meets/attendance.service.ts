@@ -28,6 +28,12 @@ async function publishPresence(context: AppContext, userId: string, meetId: stri
   return meet;
 }
 
+async function publishCheckIn(context: AppContext, userId: string, meetId: string): Promise<Meet> {
+  const meet = await publishPresence(context, userId, meetId);
+  context.io.to(getMeetRoom(meetId)).emit('meet:checkin', { meetId });
+  return meet;
+}
+
 async function assertOwnCar(
   { db }: AppContext,
   userId: string,
@@ -85,8 +91,7 @@ export async function checkInUser(
   assertCanCheckIn(await getMeet(context, userId, meetId), coordinates, now);
   await assertOwnCar(context, userId, carId);
   await upsertCheckIn(context.db, { meetId, userId, carId, at: now });
-  context.io.to(getMeetRoom(meetId)).emit('meet:checkin', { meetId });
-  return publishPresence(context, userId, meetId);
+  return publishCheckIn(context, userId, meetId);
 }
 
 export async function checkOutUser(
@@ -95,9 +100,19 @@ export async function checkOutUser(
   meetId: string,
 ): Promise<Meet> {
   await updateCheckOut(context.db, meetId, userId, context.clock.now());
-  const meet = await publishPresence(context, userId, meetId);
-  context.io.to(getMeetRoom(meetId)).emit('meet:checkin', { meetId });
-  return meet;
+  return publishCheckIn(context, userId, meetId);
+}
+
+export async function changeCar(
+  context: AppContext,
+  userId: string,
+  meetId: string,
+  { carId = null }: RsvpInput,
+): Promise<Meet> {
+  assertNotEnded(await getMeet(context, userId, meetId));
+  await assertOwnCar(context, userId, carId);
+  await updateAttendeeCar(context.db, { meetId, userId, carId });
+  return publishCheckIn(context, userId, meetId);
 }
 
 export async function listRsvps(

@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { api } from '../../services/api/generated/endpoints';
+import { getAttendeeListTag, type AttendeeListArg } from '../../services/api/meetLists';
+import { useAppDispatch } from '../../store/hooks';
+import { useServerEvent } from '../useServerEvent';
+import { useIsScreenActive } from './useIsScreenActive';
+
+/** server/bench/checkIns.bench.ts measures the server at this interval. */
+const REFETCH_INTERVAL_MS = 1500;
+
+const CHANGE_EVENTS = { 'check-ins': 'meet:checkin', rsvps: 'meet:presence' } as const;
+
+/** Refetches a list when it changes, at most once per `intervalMs`. The screen must hold the meet's room. */
+export function useAttendeeUpdates(
+  { meetId, list }: AttendeeListArg,
+  intervalMs = REFETCH_INTERVAL_MS,
+): void {
+  const dispatch = useAppDispatch();
+  const isActive = useIsScreenActive();
+  const [isStale, setIsStale] = useState(false);
+  const [refetchedAtMs, setRefetchedAtMs] = useState(0);
+
+  useServerEvent(CHANGE_EVENTS[list], event => {
+    if (event.meetId === meetId) {
+      setIsStale(true);
+    }
+  });
+
+  useEffect(() => {
+    if (!isStale || !isActive) {
+      return undefined;
+    }
+    const delayMs = Math.max(0, refetchedAtMs + intervalMs - Date.now());
+    const timer = setTimeout(() => {
+      setRefetchedAtMs(Date.now());
+      setIsStale(false);
+      dispatch(api.util.invalidateTags([getAttendeeListTag({ meetId, list })]));
+    }, delayMs);
+    return () => clearTimeout(timer);
+  }, [isStale, isActive, refetchedAtMs, intervalMs, meetId, list, dispatch]);
+}
