@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addHours, addMinutes, startOfHour } from 'date-fns';
 import type { Meet } from '../../src/services/api/generated/endpoints';
 import type { Account } from './accounts';
 
@@ -15,4 +15,9 @@ export async function createMeet(host: Account, overrides: Partial<Meet> = {}): 
     endAt: addMinutes(now, 120),
   };
   return (await host.api.post('/meets', { ...input, ...overrides })).data;
+}
+
+export function getUpcomingTimes(): Pick<Meet, 'startAt' | 'endAt'> {
+  const start = addHours(startOfHour(new Date()), 50);
+  return { startAt: start.toISOString(), endAt: addHours(start, 3).toISOString() };
 }

@@ -5,7 +5,13 @@ export interface SeedMeet extends Pick<
   'title' | 'type' | 'lat' | 'lng' | 'placeName' | 'description'
 > {
   hostHandle: string;
+  repeatsWeekly?: boolean;
+  /** True if the main test login has RSVPed. */
+  hasMainMember?: boolean;
 }
+
+/** `dayOffset` counts from the day of seeding. */
+export type ScheduledSeedMeet = SeedMeet & { dayOffset: number; startHour: number };
 
 /** About 1.5 km from the preview's default location. */
 export const LIVE_MEET: SeedMeet = {
@@ -16,9 +22,10 @@ export const LIVE_MEET: SeedMeet = {
   placeName: 'Monroe Harbor, south lot',
   hostHandle: 'maya_964',
   description: 'All makes welcome. Park by the water, keep the revs down on the way out.',
+  repeatsWeekly: true,
 };
 
-export const UPCOMING_MEETS: (SeedMeet & { dayOffset: number; startHour: number })[] = [
+export const UPCOMING_MEETS: ScheduledSeedMeet[] = [
   {
     title: 'Fulton Market After Dark',
     type: 'night',
@@ -29,6 +36,7 @@ export const UPCOMING_MEETS: (SeedMeet & { dayOffset: number; startHour: number 
     dayOffset: 0,
     startHour: 21,
     description: 'Rolling in at nine. Photographers welcome, burnouts are not.',
+    hasMainMember: true,
   },
   {
     title: 'Goose Island JDM Night',
@@ -40,6 +48,8 @@ export const UPCOMING_MEETS: (SeedMeet & { dayOffset: number; startHour: number 
     dayOffset: 1,
     startHour: 20,
     description: 'Right-hand drive gets the front row. Taco truck from 8:30.',
+    repeatsWeekly: true,
+    hasMainMember: true,
   },
   {
     title: 'Air-Cooled Breakfast',
@@ -62,6 +72,7 @@ export const UPCOMING_MEETS: (SeedMeet & { dayOffset: number; startHour: number 
     dayOffset: 2,
     startHour: 9,
     description: 'Eight runs each, loaner helmets available. Tech inspection closes at 9:30.',
+    hasMainMember: true,
   },
   {
     title: 'Gold Coast Exotics',
@@ -84,6 +95,8 @@ export const UPCOMING_MEETS: (SeedMeet & { dayOffset: number; startHour: number 
     dayOffset: 7,
     startHour: 10,
     description: 'Flat fours and flat sixes. Bring your own head gaskets.',
+    repeatsWeekly: true,
+    hasMainMember: true,
   },
   {
     title: 'Long Roof Lunch',
@@ -172,5 +185,44 @@ export const UPCOMING_MEETS: (SeedMeet & { dayOffset: number; startHour: number 
     dayOffset: 14,
     startHour: 9,
     description: 'Braking, skid pad and a slalom, with an instructor beside you.',
+  },
+];
+
+export const PAST_MEETS: ScheduledSeedMeet[] = [
+  {
+    title: 'Lower Wacker Photo Night',
+    type: 'night',
+    lat: 41.8872,
+    lng: -87.6262,
+    placeName: 'Lower Wacker & Wabash',
+    hostHandle: 'zoe_supra',
+    dayOffset: -3,
+    startHour: 19,
+    description: 'Tripods out, engines off.',
+    hasMainMember: true,
+  },
+  {
+    title: 'Rally Blue Reunion',
+    type: 'coffee',
+    lat: 41.9325,
+    lng: -87.6352,
+    placeName: 'Diversey Harbor',
+    hostHandle: 'alex_sti',
+    dayOffset: -13,
+    startHour: 8,
+    description: 'Gold wheels optional, mud flaps encouraged.',
+    hasMainMember: true,
+  },
+  {
+    title: 'Season Finale Autocross',
+    type: 'track',
+    lat: 41.8598,
+    lng: -87.6168,
+    placeName: 'Museum Campus, south lot',
+    hostHandle: 'apex_jo',
+    dayOffset: -34,
+    startHour: 9,
+    description: 'Last cones of the year, then chili.',
+    hasMainMember: true,
   },
 ];

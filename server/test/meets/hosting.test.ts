@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createUser } from '../support/clients.ts';
-import { buildMeetInput, createMeet } from '../support/meets.ts';
+import {
+  buildMeetInput,
+  createGuest,
+  createMeet,
+  listMeetIds,
+  requestCheckIn,
+} from '../support/meets.ts';
+import { listNotifications } from '../support/notifications.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { db } from '../support/testServer.ts';
 
@@ -83,5 +90,74 @@ describe('PATCH /meets/{meetId}', () => {
     await host.patch(`/meets/${meet.id}`, { title: 'Renamed' });
 
     expect(await update).toEqual({ meetId: meet.id });
+  });
+
+  it.each([
+    [{ startAt: '2027-01-09T15:00:00Z' }, ['New time: Sat, Jan 9, 9:00 AM – 10:00 AM.']],
+    [{ lat: 41.9, placeName: 'North lot' }, ['New place: North lot.']],
+    [{ title: 'Renamed' }, []],
+    [{ placeName: 'Secret lot', visibility: 'followers' }, []],
+  ])('after the change %o, tells a non-follower who RSVPed %o', async (changes, expectedBodies) => {
+    const host = await createUser();
+    const meet = await createMeet({}, host);
+    const guest = await createGuest(meet);
+
+    await host.patch(`/meets/${meet.id}`, changes).expect(200);
+
+    expect((await listNotifications(guest)).map(({ body }) => body)).toEqual(expectedBodies);
+  });
+
+  it.each([
+    [{ lat: 41.881 }, 1],
+    [{ lat: 41.9 }, 0],
+    [{ startAt: '2027-01-09T15:00:00Z' }, 0],
+  ])('after the change %o, leaves %i checked in', async (changes, expectedCount) => {
+    const host = await createUser();
+    const meet = await createMeet({}, host);
+    await requestCheckIn(await createUser(), meet);
+
+    expect((await host.patch(`/meets/${meet.id}`, changes)).body.presentCount).toBe(expectedCount);
+  });
+});
+
+describe('POST /meets/{meetId}/cancel', () => {
+  async function createCancelledMeet() {
+    const host = await createUser();
+    const meet = await createMeet({}, host);
+    const guest = await createGuest(meet);
+    await host.post(`/meets/${meet.id}/cancel`).expect(200);
+    return { host, meet, guest };
+  }
+
+  it('removes the meet from the map', async () => {
+    const { meet, guest } = await createCancelledMeet();
+
+    expect(await listMeetIds(guest)).not.toContain(meet.id);
+  });
+
+  it('tells people who RSVPed', async () => {
+    const { meet, guest } = await createCancelledMeet();
+
+    expect(await listNotifications(guest)).toMatchObject([
+      { body: 'This meet was cancelled.', path: `meets/${meet.id}` },
+    ]);
+  });
+
+  it('closes check-in', async () => {
+    const { meet, guest } = await createCancelledMeet();
+
+    expect((await requestCheckIn(guest, meet)).body.code).toBe('meet_cancelled');
+  });
+
+  it('accepts a retry', async () => {
+    const { host, meet } = await createCancelledMeet();
+
+    expect((await host.post(`/meets/${meet.id}/cancel`)).body.isCancelled).toBe(true);
+  });
+
+  it('rejects a user who is not the host', async () => {
+    const [meet, user] = [await createMeet(), await createUser()];
+
+    expect((await user.post(`/meets/${meet.id}/cancel`)).status).toBe(403);
   });
 });

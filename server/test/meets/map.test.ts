@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { insertMeet } from '../../src/modules/meets/meets.queries.ts';
 import { createUser } from '../support/clients.ts';
-import { CHICAGO_VIEWPORT, createMeet, listMeetIds } from '../support/meets.ts';
+import { buildMeetInput, CHICAGO_VIEWPORT, createMeet, listMeetIds } from '../support/meets.ts';
 import { createBlock, createFollow } from '../support/relationships.ts';
 import { clock, db, runJob } from '../support/testServer.ts';
 
@@ -23,6 +25,74 @@ describe('GET /meets', () => {
 
     expect(await listMeetIds(await createUser())).not.toContain(meet.id);
   });
+
+  it('includes both sides of the antimeridian', async () => {
+    const eastMeet = await createMeet({ lat: -17, lng: 175 });
+    const westMeet = await createMeet({ lat: -17, lng: -175 });
+    await createMeet({ lat: -17, lng: 0 });
+
+    const ids = await listMeetIds(await createUser(), {
+      west: 170,
+      east: -170,
+      south: -20,
+      north: -10,
+    });
+
+    expect(new Set(ids)).toEqual(new Set([eastMeet.id, westMeet.id]));
+  });
+
+  it('filters by a time range that the meet overlaps', async () => {
+    await createMeet({ startAt: '2027-02-05T10:00:00Z', endAt: '2027-02-05T12:00:00Z' });
+    const overnightMeet = await createMeet({
+      startAt: '2027-02-05T23:00:00Z',
+      endAt: '2027-02-06T01:00:00Z',
+    });
+    await createMeet({ startAt: '2027-02-07T00:00:00Z', endAt: '2027-02-07T02:00:00Z' });
+    const range = { endsAfter: '2027-02-06T00:00:00Z', startsBefore: '2027-02-07T00:00:00Z' };
+
+    expect(await listMeetIds(await createUser(), { ...CHICAGO_VIEWPORT, ...range })).toEqual([
+      overnightMeet.id,
+    ]);
+  });
+
+  it.each([
+    [200, 10, false],
+    [201, 20, true],
+  ])(
+    'returns 200 of %i meets at latitude %i with isTruncated %s',
+    async (meetCount, lat, isTruncated) => {
+      const host = await createUser();
+      for (let index = 0; index < meetCount; index += 1) {
+        const fields = { id: randomUUID(), hostId: host.id, timeZone: 'UTC', description: '' };
+        await insertMeet(db, {
+          ...buildMeetInput({ lat, lng: 0 }),
+          ...fields,
+          visibility: 'public',
+        });
+      }
+
+      const { body } = await host.get('/meets', {
+        west: -1,
+        east: 1,
+        south: lat - 1,
+        north: lat + 1,
+      });
+
+      expect(body.items).toHaveLength(200);
+      expect(body.isTruncated).toBe(isTruncated);
+    },
+  );
+
+  it.each([{ north: 91 }, { west: 'abc' }, { type: 'drag' }, { startsBefore: 'today' }])(
+    'rejects %o',
+    async invalidQuery => {
+      const viewer = await createUser();
+
+      expect((await viewer.get('/meets', { ...CHICAGO_VIEWPORT, ...invalidQuery })).status).toBe(
+        422,
+      );
+    },
+  );
 
   it('filters by type', async () => {
     await createMeet({ type: 'night' });

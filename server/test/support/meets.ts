@@ -1,4 +1,5 @@
 import { computeDestinationPoint } from 'geolib';
+import type { Test } from 'supertest';
 import type { Coordinates } from '../../src/http/fields.ts';
 import type { Meet, MeetInput } from '../../src/modules/meets/meets.schemas.ts';
 import { createUser, type TestUser } from './clients.ts';
@@ -44,4 +45,21 @@ export async function listMeetIds(
 ): Promise<string[]> {
   const response = await viewer.get('/meets', query).expect(200);
   return response.body.items.map((meet: Meet) => meet.id);
+}
+
+export function requestCheckIn(user: TestUser, meet: Meet, overrides: object = {}): Test {
+  return user.post(`/meets/${meet.id}/check-in`, { lat: meet.lat, lng: meet.lng, ...overrides });
+}
+
+/** Returns a new user who has RSVPed to `meet`. */
+export async function createGuest(meet: Meet): Promise<TestUser> {
+  const guest = await createUser();
+  await guest.put(`/meets/${meet.id}/rsvp`).expect(200);
+  return guest;
+}
+
+/** Reads a public meet as a new user, whose token is valid at the current time. */
+export async function fetchMeet(meetId: string | null): Promise<Meet> {
+  const viewer = await createUser();
+  return (await viewer.get(`/meets/${meetId}`).expect(200)).body;
 }

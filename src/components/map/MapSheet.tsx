@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, radius, spacing, useTheme, type ColorName } from '../../theme';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
@@ -24,14 +24,15 @@ function SheetHandle() {
   );
 }
 
-/** A draggable sheet over a map. A list inside it must be a BottomSheetFlatList. */
-export function MapSheet({
-  collapsedHeight,
-  children,
-}: {
+interface MapSheetProps {
   collapsedHeight: number;
+  color?: ColorName;
   children: ReactNode;
-}) {
+}
+
+/** A draggable sheet over a map. A list inside it must be a BottomSheetFlatList. */
+export function MapSheet({ collapsedHeight, color = 'background', children }: MapSheetProps) {
+  const { colors } = useTheme();
   return (
     <BottomSheet
       snapPoints={[collapsedHeight, '78%']}
@@ -41,6 +42,7 @@ export function MapSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={SheetBackground}
+      backgroundStyle={{ backgroundColor: colors[color] }}
       handleComponent={SheetHandle}
     >
       {children}
@@ -53,7 +55,6 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     ...elevation,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.background,
     pointerEvents: 'none',
   },
   handle: { alignItems: 'center', padding: 10 },

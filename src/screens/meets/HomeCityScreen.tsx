@@ -24,7 +24,7 @@ export function HomeCityScreen({ navigation }: RootStackScreenProps<'HomeCity'>)
   const { homeCity, homeLocation } = useAppSelector(selectMe);
   const [initialRegion] = useState(() => getUserRegion(store.getState()));
   const [updateMe] = useUpdateMeMutation();
-  const form = useForm({
+  const form = useForm<z.output<typeof homeCitySchema>>({
     resolver: zodResolver(homeCitySchema),
     defaultValues: { homeCity: homeCity ?? '', homeLocation: homeLocation ?? undefined },
   });

@@ -26,7 +26,7 @@ it.each<[string, Partial<CheckInConditions>, string | RegExp]>([
   [
     'the opening time',
     { nowMs: Date.parse('2027-01-09T12:29:00Z') },
-    /Check-in opens: Today, 6:30\sAM/,
+    /Check-in opens today at 6:30\sAM/,
   ],
   ['a refused permission', { permission: 'denied' }, 'Allow location access'],
   [

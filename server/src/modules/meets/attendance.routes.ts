@@ -1,6 +1,7 @@
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import {
+  changeCar,
   checkInUser,
   checkOutUser,
   listCheckIns,

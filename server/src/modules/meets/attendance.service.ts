@@ -10,6 +10,7 @@ import { selectOwnCar } from '../garage/cars.queries.ts';
 import {
   deleteRsvp,
   selectAttendees,
+  updateAttendeeCar,
   updateCheckOut,
   upsertCheckIn,
   upsertRsvp,
