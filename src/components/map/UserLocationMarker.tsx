@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../platform/services';
 import { selectFix } from '../../store/deviceSlice';
@@ -6,7 +7,7 @@ import { applyOpacity, createThemedStyles, radius } from '../../theme';
 
 const MARKER_SIZE = 44;
 
-export function UserLocationMarker() {
+export const UserLocationMarker = memo(() => {
   const styles = useStyles();
   const { MapMarker } = useServices().map;
   const fix = useAppSelector(selectFix);
@@ -26,7 +27,7 @@ export function UserLocationMarker() {
       </MapMarker>
     )
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   halo: {

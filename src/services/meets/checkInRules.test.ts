@@ -13,8 +13,14 @@ const conditions: CheckInConditions = {
   units: 'metric',
 };
 
-it('allows a check-in at the venue of a live meet', () => {
-  expect(getCheckInDisabledReason(conditions)).toBeNull();
+const DEGREES_PER_METER = 1 / 111_319.5;
+
+it.each<[string, Partial<CheckInConditions>]>([
+  ['299 m away', { fix: { ...fix, lat: fix.lat + 299 * DEGREES_PER_METER } }],
+  ['29 minutes early', { nowMs: Date.parse('2027-01-09T12:31:00Z') }],
+  ['at the end instant', { meet: { ...meet, endAt: '2027-01-09T14:00:00Z' } }],
+])('allows a check-in %s', (_description, overrides) => {
+  expect(getCheckInDisabledReason({ ...conditions, ...overrides })).toBeNull();
 });
 
 it.each<[string, Partial<CheckInConditions>, string | RegExp]>([
@@ -27,6 +33,11 @@ it.each<[string, Partial<CheckInConditions>, string | RegExp]>([
     'the opening time',
     { nowMs: Date.parse('2027-01-09T12:29:00Z') },
     /Check-in opens today at 6:30\sAM/,
+  ],
+  [
+    'a distance of 301 m',
+    { fix: { ...fix, lat: fix.lat + 301 * DEGREES_PER_METER } },
+    "You're just over 300 m away.",
   ],
   ['a refused permission', { permission: 'denied' }, 'Allow location access'],
   [
