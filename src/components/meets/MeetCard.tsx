@@ -19,7 +19,7 @@ interface MeetCardProps {
 const DAYS_PER_WEEK = 7;
 
 /** Names the weekday within the coming week, and the month otherwise. */
-function DateTile({ meet, nowMs }: MeetCardProps) {
+export function MeetDateTile({ meet, nowMs = Date.now() }: { meet: MeetSummary; nowMs?: number }) {
   const { colors } = useTheme();
   const { type, startAt, timeZone } = meet;
   const isEnded = getMeetStatus(meet, nowMs) === 'ended';
@@ -75,7 +75,7 @@ export const MeetCard = memo(({ children, ...props }: MeetCardProps & { children
   return (
     <Card onPress={() => navigation.navigate('MeetDetail', { meetId: meet.id })}>
       <Row gap="md" padding="md">
-        <DateTile {...props} />
+        <MeetDateTile {...props} />
         <Column flex>
           <Text variant="bodyStrong" numberOfLines={2}>
             {meet.title}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Car, Meet } from '../../services/api/generated/endpoints';
+import type { CarSummary, Meet } from '../../services/api/generated/endpoints';
 import { useChangeMeetCarMutation } from '../../services/meets/meetApi';
-import { selectCars } from '../../store/garage/garageSelectors';
+import { selectCarSummaries } from '../../store/garage/garageSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { formatCarTitle } from '../../utils/carName';
@@ -11,7 +11,7 @@ import { Button, Card, Icon, ListRow, Sheet, useToast } from '../ui';
 
 const THUMBNAIL_HEIGHT = 44;
 
-function CarThumbnail({ car }: { car: Car | undefined }) {
+function CarThumbnail({ car }: { car: CarSummary | undefined }) {
   const styles = useStyles();
   return (
     <View style={[styles.thumbnail, !car && styles.emptyThumbnail]}>
@@ -28,12 +28,12 @@ function CarThumbnail({ car }: { car: Car | undefined }) {
 export function MyCarRow({ meet }: { meet: Meet }) {
   const styles = useStyles();
   const { showError } = useToast();
-  const cars = useAppSelector(selectCars);
+  const cars = useAppSelector(selectCarSummaries);
   const [changeMeetCar] = useChangeMeetCarMutation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const myCar = cars.find(car => car.id === meet.myCarId);
 
-  function chooseCar(car: Car | undefined): void {
+  function chooseCar(car: CarSummary | undefined): void {
     setIsPickerOpen(false);
     changeMeetCar({ meetId: meet.id, body: { carId: car?.id ?? null } })
       .unwrap()

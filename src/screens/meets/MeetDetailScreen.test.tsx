@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestRuntime, type TestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal, type RequestHandlers } from '../../../dev/testing/FakeHttpClient';
-import { buildCar, buildMeet, buildUserSummary } from '../../../dev/testing/fixtures';
+import { buildCar, buildGarage, buildMeet, buildUserSummary } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { Meet } from '../../services/api/generated/endpoints';
-import { saveCar } from '../../store/garage/garageEdits';
+import { garagePulled } from '../../store/garage/garageSlice';
 import { MeetDetailScreen } from './MeetDetailScreen';
 
 async function renderMeet(overrides: Partial<Meet> = {}, handlers: RequestHandlers = {}) {
@@ -13,7 +13,7 @@ async function renderMeet(overrides: Partial<Meet> = {}, handlers: RequestHandle
     'GET /meets/meet-1/check-ins': () => ({ items: [], nextCursor: null }),
     ...handlers,
   });
-  runtime.store.dispatch(saveCar(buildCar()));
+  runtime.store.dispatch(garagePulled(buildGarage()));
   const result = await renderScreen(MeetDetailScreen, runtime, { meetId: 'meet-1' });
   await screen.findByRole('heading', { name: 'Cars & Coffee' });
   return { runtime, ...result };
