@@ -24,6 +24,10 @@ export async function startServer(dependencies: AppDependencies): Promise<Runnin
     context,
     port,
     async stop() {
+      // Otherwise a proxy that keeps reusing its connection would hold the server open.
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       await Promise.all([context.io.close(), jobRunner.stop()]);
       await context.db.end();
     },

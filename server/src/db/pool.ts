@@ -18,10 +18,11 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, maxConnectionCount = 10): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: maxConnectionCount,
     types: createTypeParsers(),
   });
   // Without both listeners, a lost idle or checked-out connection ends the process.

@@ -1,5 +1,4 @@
 import type { Server as HttpServer } from 'node:http';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { AppContext, AppDependencies } from '../context.ts';
 import { convertToHttpError } from '../http/errorHandler.ts';
@@ -9,21 +8,21 @@ import { LIMITS } from '../limits.ts';
 import { assertHandleClaimed, authenticateToken } from '../modules/auth/sessions.service.ts';
 import { joinThreadRooms } from '../modules/messages/threadRooms.ts';
 import type { ClientEvent } from './clientEvent.ts';
+import { attachClusterAdapter } from './clusterAdapter.ts';
 import { getSessionRoom, getUserRoom } from './rooms.ts';
 import type { ClientSocket, SocketServer } from './types.ts';
 
 export function createSocketServer(
   httpServer: HttpServer,
-  { db, logger }: AppDependencies,
+  dependencies: AppDependencies,
 ): SocketServer {
-  return new Server(httpServer, {
+  const io: SocketServer = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
-    adapter: createAdapter(db, {
-      errorHandler: error => logger.warn({ err: error }, 'socket adapter error'),
-    }),
   });
+  attachClusterAdapter(io, dependencies);
+  return io;
 }
 
 export function acceptConnections(clientEvents: ClientEvent[], context: AppContext): void {
