@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { usePushMessages } from '../hooks/usePushMessages';
 import { useRuntime } from '../hooks/useRuntime';
+import { useWidgetSync } from '../hooks/useWidgetSync';
 import { startSync } from '../store/startSync';
 import { useMeetSync } from '../hooks/meets/useMeetSync';
 import { useMessageSync } from '../hooks/messages/useMessageSync';
@@ -16,5 +17,6 @@ export function MemberEffects() {
   useMessageSync();
   useCruiseTracking();
   useEntitlementSync();
+  useWidgetSync();
   return null;
 }

@@ -1,14 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { spacing } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { useDialogs } from './DialogProvider';
 import { ScreenHeader } from './Header';
 import { ActionBar, Screen } from './Screen';
 
@@ -33,28 +32,17 @@ export function FormScreen<Values extends FieldValues, Output>({
   headerActions,
   children,
 }: FormScreenProps<Values, Output>) {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { confirmAction } = useDialogs();
   const { submitForm, isSubmitting, isSubmittingRef, isDirty, formError } = useFormSubmit(
     form,
     onSubmit,
   );
   const [footerHeight, setFooterHeight] = useState(0);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      isSubmittingRef.current ||
-      (await confirmAction({
-        title: 'Discard changes?',
-        message: "What you entered hasn't been saved.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) {
-      navigation.dispatch(data.action);
-    }
+  useDiscardGuard(isDirty, {
+    title: 'Discard changes?',
+    message: "What you entered hasn't been saved.",
+    isSavingRef: isSubmittingRef,
   });
 
   return (
