@@ -18,7 +18,7 @@ import {
 } from '../../components/ui';
 import { useAssistantConsent } from '../../hooks/assistant/useAssistantConsent';
 import { useConversation } from '../../hooks/assistant/useConversation';
-import { useUnsentQuestionGuard } from '../../hooks/assistant/useUnsentQuestionGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/apiError';
 import { useGetAssistantStatusQuery } from '../../services/api/generated/endpoints';
@@ -40,7 +40,10 @@ export function AssistantScreen({ navigation, route }: RootStackScreenProps<'Ass
   const { requestConsent } = useAssistantConsent();
   const [draft, setDraft] = useState('');
   const { history, messages, openQuestion } = conversation;
-  useUnsentQuestionGuard(draft.trim() !== '' || Boolean(openQuestion?.error));
+  useDiscardGuard(draft.trim() !== '' || Boolean(openQuestion?.error), {
+    title: 'Discard your question?',
+    message: "It hasn't been answered yet.",
+  });
 
   function reloadConversation(): void {
     statusQuery.refetch();
