@@ -1,29 +1,29 @@
 import type { Queryable } from '../../db/pool.ts';
 import { getOnlyRow } from '../../db/results.ts';
-import { buildMeetVisibilitySql } from './meets.queries.ts';
 
-export async function selectActiveMeetIds(db: Queryable, hostId: string): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(
-    `SELECT id FROM meets WHERE host_id = $1 AND status <> 'ended'`,
-    [hostId],
-  );
-  return rows.map(row => row.id);
+/** The terms of the visibility rule for one host's meets that have not ended. */
+interface HostAudience {
+  meetIds: string[];
+  followersOnlyMeetIds: string[];
+  /** Empty if no meet is followers-only. */
+  followerIds: string[];
+  /** In either direction. */
+  blockedIds: string[];
 }
 
-/** Maps each of `userIds` to those of `meetIds` that the user may not see. */
-export async function selectHiddenMeetIds(
-  db: Queryable,
-  userIds: string[],
-  meetIds: string[],
-): Promise<Map<string, string[]>> {
-  const { rows } = await db.query<{ userId: string; meetIds: string[] }>(
-    `SELECT viewer.id AS "userId", array_agg(DISTINCT meets.id) AS "meetIds"
-     FROM unnest($1::uuid[]) viewer (id), meets
-     WHERE meets.id = ANY ($2) AND NOT ${buildMeetVisibilitySql('viewer.id')}
-     GROUP BY viewer.id`,
-    [userIds, meetIds],
+export async function selectHostAudience(db: Queryable, hostId: string): Promise<HostAudience> {
+  const result = await db.query<HostAudience>(
+    `WITH active AS (SELECT id, visibility FROM meets WHERE host_id = $1 AND status <> 'ended')
+     SELECT ARRAY(SELECT id FROM active) AS "meetIds",
+            ARRAY(SELECT id FROM active WHERE visibility = 'followers') AS "followersOnlyMeetIds",
+            ARRAY(SELECT follower_id FROM follows
+                  WHERE followee_id = $1 AND status = 'accepted'
+                    AND EXISTS (SELECT FROM active WHERE visibility = 'followers')) AS "followerIds",
+            ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1
+                  UNION SELECT blocker_id FROM blocks WHERE blocked_id = $1) AS "blockedIds"`,
+    [hostId],
   );
-  return new Map(rows.map(row => [row.userId, row.meetIds]));
+  return getOnlyRow(result);
 }
 
 export async function selectPublicMeetCount(
