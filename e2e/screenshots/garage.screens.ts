@@ -58,10 +58,11 @@ test('the wishlist and photos while offline', async ({ openDevice }) => {
   await device.getText('Subaru WRX STI').click();
   await device.setOnline(false);
   await device.getTab(/Wishlist/).click();
+  await captureScreen(device, 'garage-wishlist-offline');
   await device.getButton(/^Equal-length headers/).click();
   await captureScreen(device, 'garage-wish-form');
   await device.getButton('Save part').click();
-  await captureScreen(device, 'garage-wishlist-offline');
+  await captureScreen(device, 'garage-wishlist-pending');
 
   await device.getButton('Car options').click();
   await captureScreen(device, 'garage-menu');

@@ -30,7 +30,7 @@ export function CarHero({ car, photoUrls, height }: CarHeroProps) {
     <View style={[styles.hero, { minHeight: height, paddingTop: insets.top + size.touchTarget }]}>
       {hasPhotos ? (
         <>
-          <PhotoPager photoUrls={photoUrls} />
+          <PhotoPager photoUrls={photoUrls} height={height} />
           <VerticalFade color={PALETTES.dark.background} opacities={PHOTO_FADE_OPACITIES} />
         </>
       ) : (

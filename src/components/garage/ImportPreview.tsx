@@ -6,7 +6,6 @@ import { createThemedStyles, radius, spacing, type ColorName } from '../../theme
 import { formatNumber } from '../../utils/locale';
 import type { CsvError } from '../../utils/modCsv';
 import { formatOdometer } from '../../utils/odometer';
-import { formatMoney } from '../../utils/price';
 import { joinDetails } from '../../utils/text';
 import { formatCalendarDate } from '../../utils/time';
 import { Column, ListRow, PressableScale, Row, Text } from '../ui';
@@ -50,7 +49,7 @@ function PreviewRow({ item }: { item: PreviewItem }) {
         formatCalendarDate(item.date, { month: 'short', day: 'numeric', year: 'numeric' }),
         item.odometerMeters !== null && formatOdometer(item.odometerMeters, units),
       )}
-      price={formatMoney({ cents: item.priceCents, currency: item.currency })}
+      price={{ cents: item.priceCents, currency: item.currency }}
     />
   );
 }

@@ -7,12 +7,12 @@ import { CurrencySheet } from './CurrencySheet';
 
 const DATE_ORDER_NOTICES = {
   monthFirst: {
-    message: 'These dates can be read two ways. Using month first: 3/4 is March 4.',
+    message: 'Reading dates month first, so 3/4 is March 4.',
     actionLabel: 'Use day first',
     otherOrder: 'dayFirst',
   },
   dayFirst: {
-    message: 'These dates can be read two ways. Using day first: 3/4 is 3 April.',
+    message: 'Reading dates day first, so 3/4 is 3 April.',
     actionLabel: 'Use month first',
     otherOrder: 'monthFirst',
   },

@@ -13,6 +13,8 @@ import { PhotoPager } from './PhotoPager';
 import { StatisticRow } from './StatisticRow';
 import { SyncBadge } from './SyncBadge';
 
+const GALLERY_HEIGHT = 240;
+
 export function ModOverview({ mod, build }: { mod: LoggedMod; build: Build }) {
   const units = useUnits();
   const { priceCents: cents, currency, odometerMeters } = mod;
@@ -24,7 +26,7 @@ export function ModOverview({ mod, build }: { mod: LoggedMod; build: Build }) {
     <>
       {photoUrls.length > 0 && (
         <View style={styles.gallery}>
-          <PhotoPager photoUrls={photoUrls} />
+          <PhotoPager photoUrls={photoUrls} height={GALLERY_HEIGHT} />
         </View>
       )}
       <Row gap="md">
@@ -82,4 +84,6 @@ export function ModOverview({ mod, build }: { mod: LoggedMod; build: Build }) {
   );
 }
 
-const styles = StyleSheet.create({ gallery: { height: 240, marginHorizontal: -spacing.lg } });
+const styles = StyleSheet.create({
+  gallery: { height: GALLERY_HEIGHT, marginHorizontal: -spacing.lg },
+});

@@ -4,7 +4,6 @@ import { useUnits } from '../../hooks/usePreferences';
 import type { LoggedMod } from '../../services/garage/buildRows';
 import { MOD_CATEGORIES } from '../../theme/garage';
 import { formatOdometer } from '../../utils/odometer';
-import { formatPrice } from '../../utils/price';
 import { joinDetails } from '../../utils/text';
 import { formatCalendarDate } from '../../utils/time';
 import { PressableScale } from '../ui';
@@ -37,7 +36,8 @@ export const ModRow = memo(
               formatCalendarDate(mod.date, { month: 'short', day: 'numeric' }),
               odometerMeters !== null && formatOdometer(odometerMeters, units),
             )}
-            price={cents === null ? null : formatPrice({ cents, currency }, impliedCurrency)}
+            price={cents === null ? null : { cents, currency }}
+            impliedCurrency={impliedCurrency}
             photoUrl={photoUrl}
             badge={<SyncBadge recordId={mod.id} />}
           />

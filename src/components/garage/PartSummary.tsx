@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ModCategory } from '../../services/api/generated/endpoints';
 import { radius } from '../../theme';
 import { MOD_CATEGORIES } from '../../theme/garage';
+import { formatAmount, type Money } from '../../utils/price';
 import { MediaImage } from '../media/MediaImage';
 import { Column, IconCircle, Row, Text } from '../ui';
 
@@ -10,14 +11,24 @@ interface PartSummaryProps {
   name: string;
   category: ModCategory;
   details: string;
-  price: string | null;
+  price: Money | null;
+  /** The currency whose code the screen already states. */
+  impliedCurrency?: string;
   /** Replaces the category's icon. */
   photoUrl?: string;
   badge?: ReactNode;
 }
 
 /** The line that a mod, a wishlist item and an imported row share. */
-export function PartSummary({ name, category, details, price, photoUrl, badge }: PartSummaryProps) {
+export function PartSummary({
+  name,
+  category,
+  details,
+  price,
+  impliedCurrency,
+  photoUrl,
+  badge,
+}: PartSummaryProps) {
   const { icon, color } = MOD_CATEGORIES[category];
   return (
     <Row gap="md" padding="md">
@@ -34,7 +45,12 @@ export function PartSummary({ name, category, details, price, photoUrl, badge }:
         </Text>
       </Column>
       <Column align="flex-end">
-        {price !== null && <Text variant="figureSmall">{price}</Text>}
+        {price && <Text variant="figureSmall">{formatAmount(price)}</Text>}
+        {price && price.currency !== impliedCurrency && (
+          <Text variant="tiny" color="textMuted">
+            {price.currency}
+          </Text>
+        )}
         {badge}
       </Column>
     </Row>

@@ -24,8 +24,7 @@ function PageIndicator({ index, count }: { index: number; count: number }) {
 }
 
 /** Photos to swipe through. It fills its parent, which must be as wide as the window. */
-export function PhotoPager({ photoUrls }: { photoUrls: string[] }) {
-  const styles = useStyles();
+export function PhotoPager({ photoUrls, height }: { photoUrls: string[]; height: number }) {
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
   const photoCount = photoUrls.length;
@@ -48,7 +47,7 @@ export function PhotoPager({ photoUrls }: { photoUrls: string[] }) {
             source={item}
             gallery={photoUrls}
             label={`Photo ${index + 1} of ${photoCount}`}
-            style={[styles.page, { width }]}
+            style={{ width, height }}
           />
         )}
       />
@@ -60,7 +59,6 @@ export function PhotoPager({ photoUrls }: { photoUrls: string[] }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  page: { height: '100%' },
   indicator: {
     position: 'absolute',
     zIndex: 1,

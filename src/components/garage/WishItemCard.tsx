@@ -6,7 +6,6 @@ import { deleteWithUndo, saveGarageRecord } from '../../store/garage/garageEdits
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { MOD_CATEGORIES, WISH_PRIORITIES } from '../../theme/garage';
-import { formatPrice } from '../../utils/price';
 import { joinDetails } from '../../utils/text';
 import { Badge, Button, Card, IconButton, PressableScale, Row, useDialogs, useToast } from '../ui';
 import { PartSummary } from './PartSummary';
@@ -74,7 +73,8 @@ export const WishItemCard = memo(({ item, impliedCurrency }: WishItemCardProps) 
       name={item.name}
       category={item.category}
       details={joinDetails(MOD_CATEGORIES[item.category].label, item.notes)}
-      price={cents === null ? null : formatPrice({ cents, currency }, impliedCurrency)}
+      price={cents === null ? null : { cents, currency }}
+      impliedCurrency={impliedCurrency}
       badge={<SyncBadge recordId={item.id} />}
     />
   );

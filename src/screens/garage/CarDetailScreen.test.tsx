@@ -35,6 +35,8 @@ describe('a log of 2,000 mods', () => {
 
   it('re-renders one row for one edit', async () => {
     const { store } = await renderOwnCar({ mods });
+    // The list goes on mounting rows for a few frames.
+    await act(() => jest.advanceTimersByTimeAsync(1000));
     renderRowContent.mockClear();
 
     await act(async () => store.dispatch(saveGarageRecord('mods', { ...mods[0]!, priceCents: 1 })));

@@ -5,7 +5,7 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
 import { getNextWriteTime, queueChanges, settleRecords } from './garageQueue';
 import { requestGaragePull } from './garageSync';
-import { isTombstone, type GarageChange } from './garageWrite';
+import type { GarageChange } from './garageWrite';
 
 export type FailedChange = GarageChange & { error: ApiError };
 
