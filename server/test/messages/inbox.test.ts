@@ -39,6 +39,15 @@ describe('the thread list', () => {
     expect(await listThreads(recipient)).toMatchObject([{ id: threadId }, { id: group.id }]);
   });
 
+  it.each([
+    ['CREW', 1],
+    ['%', 0],
+  ])('matches the search %s with %i of the names', async (search, expectedCount) => {
+    const { member } = await createGroupFixture();
+
+    expect((await member.get('/threads', { search })).body.items).toHaveLength(expectedCount);
+  });
+
   it('pages through threads that share one timestamp', async () => {
     const [user, otherUser] = await Promise.all([createUser(), createUser()]);
     await Promise.all([1, 2, 3].map(() => createGroup(user, [otherUser])));

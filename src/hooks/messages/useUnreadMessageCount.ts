@@ -1,3 +1,8 @@
+import { useGetUnreadMessageCountQuery } from '../../services/api/generated/endpoints';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  // Selecting the count keeps a refetch with the same result from rendering the tab navigator.
+  return useGetUnreadMessageCountQuery(undefined, {
+    selectFromResult: ({ data }) => ({ unreadCount: data?.unreadCount ?? 0 }),
+  }).unreadCount;
 }

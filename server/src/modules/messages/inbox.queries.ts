@@ -1,11 +1,12 @@
 import type { Queryable } from '../../db/pool.ts';
 import { getOnlyRow } from '../../db/results.ts';
+import { escapeLikePattern } from '../../db/search.ts';
 import { buildNotBlockedSql } from '../../db/visibility.ts';
-import { createPage, getPageParameters, type Page, type PageQuery } from '../../http/pagination.ts';
+import { createPage, getPageParameters, type Page } from '../../http/pagination.ts';
 import { LIMITS } from '../../limits.ts';
 import { buildAdminIdSql } from './members.queries.ts';
 import { buildVisibleThreadsSql } from './threads.queries.ts';
-import type { Thread, ThreadSummary } from './threads.schemas.ts';
+import type { Thread, ThreadPageQuery, ThreadSummary } from './threads.schemas.ts';
 
 /** A badge shows "99+" from here on. */
 const MAX_UNREAD_COUNT = 100;
@@ -32,13 +33,15 @@ const MEMBER_IDS_SQL = `SELECT user_id FROM thread_members
   ORDER BY join_order
   LIMIT ${LIMITS.groupMemberCount}`;
 
+const NAME_SQL = `coalesce(thread.name, (SELECT name FROM clubs WHERE id = thread.club_id),
+  (SELECT display_name FROM users WHERE id = other_user_id))`;
+
 /** Joining counts as activity, so that a thread the viewer was just added to is listed first. */
 const ACTIVE_AT_SQL = 'greatest(thread.active_at, thread.joined_at)';
 
 const SUMMARY_COLUMNS_SQL = `id, kind, club_id AS "clubId", member_count AS "memberCount",
   is_muted AS "isMuted", read_sequence AS "readSequence", ${ACTIVE_AT_SQL} AS "activeAt",
-  coalesce(name, (SELECT name FROM clubs WHERE id = thread.club_id),
-           (SELECT display_name FROM users WHERE id = other_user_id)) AS name,
+  ${NAME_SQL} AS name,
   (SELECT summary FROM user_summaries WHERE id = other_user_id) AS "otherUser",
   to_json(ARRAY(${MEMBER_IDS_SQL})) AS "memberIds",
   (SELECT count(*) FROM (${UNREAD_MESSAGES_SQL}) unread) AS "unreadCount",
@@ -48,16 +51,17 @@ const SUMMARY_COLUMNS_SQL = `id, kind, club_id AS "clubId", member_count AS "mem
 export async function selectThreads(
   db: Queryable,
   viewerId: string,
-  query: PageQuery,
+  query: ThreadPageQuery,
 ): Promise<Page<ThreadSummary>> {
   const { rows } = await db.query<ThreadSummary>(
     `SELECT ${SUMMARY_COLUMNS_SQL}
      FROM (${buildVisibleThreadsSql('$1')}) thread
      WHERE (kind <> 'dm' OR last_sequence > 0)
        AND ($2::timestamptz IS NULL OR (${ACTIVE_AT_SQL}, id) < ($2, $3::uuid))
+       AND ($5 = '' OR ${NAME_SQL} ILIKE '%' || $5 || '%')
      ORDER BY "activeAt" DESC, id DESC
      LIMIT $4`,
-    [viewerId, ...getPageParameters(query)],
+    [viewerId, ...getPageParameters(query), escapeLikePattern(query.search ?? '')],
   );
   return createPage(rows, query, ({ activeAt, id }) => ({ at: activeAt, id }));
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../../http/fields.ts';
-import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { selectThreads, selectUnreadMessageCount } from './inbox.queries.ts';
 import { threadParamsSchema } from './messages.schemas.ts';
 import {
   membersInputSchema,
   threadInputSchema,
+  threadPageQuerySchema,
   threadPageSchema,
   threadSchema,
 } from './threads.schemas.ts';
@@ -30,7 +30,7 @@ export const threadRoutes = [
     tags: ['Inbox'],
     method: 'get',
     path: '/threads',
-    query: pageQuerySchema,
+    query: threadPageQuerySchema,
     response: threadPageSchema,
     handle: ({ userId, query }, { db }) => selectThreads(db, userId, query),
   }),

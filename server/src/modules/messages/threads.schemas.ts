@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, nameSchema } from '../../http/fields.ts';
-import { createPageSchema } from '../../http/pagination.ts';
+import { idSchema, instantSchema, nameSchema, searchTextSchema } from '../../http/fields.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { LIMITS } from '../../limits.ts';
 import { userSummarySchema } from '../me/me.schemas.ts';
 import { messageSchema } from './messages.schemas.ts';
@@ -48,7 +48,11 @@ export const threadSchema = z
   .meta({ id: 'Thread' });
 
 export const threadPageSchema = createPageSchema('ThreadPage', threadSummarySchema);
+export const threadPageQuerySchema = pageQuerySchema.extend({
+  search: searchTextSchema.optional(),
+});
 
+export type ThreadPageQuery = z.output<typeof threadPageQuerySchema>;
 export type ThreadInput = z.output<typeof threadInputSchema>;
 export type ThreadSummary = z.output<typeof threadSummarySchema>;
 export type Thread = z.output<typeof threadSchema>;
