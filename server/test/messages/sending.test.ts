@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createUser } from '../support/clients.ts';
 import { isMediaFileKept, uploadImage, uploadVideo } from '../support/media.ts';
+import { createMeet } from '../support/meets.ts';
 import {
   createDirectFixture,
   createGroupFixture,
@@ -11,7 +12,7 @@ import {
   sendMessage,
 } from '../support/messages.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
-import { clock } from '../support/testServer.ts';
+import { clock, db } from '../support/testServer.ts';
 
 describe('message:send', () => {
   it('acknowledges with the stored message', async () => {
@@ -138,6 +139,28 @@ describe('message history', () => {
     expect(firstPage.items).toMatchObject([{ text: '3' }, { text: '2' }]);
     expect(secondPage).toMatchObject({ items: [{ text: '1' }], nextCursor: null });
   });
+
+  it.each([1, 5])(
+    'takes 4 SQL statements, with the session check, for a page of %i',
+    async limit => {
+      const { sender, threadId } = await createDirectFixture();
+      for (let index = 0; index < limit; index += 1) {
+        await sendMessage(sender, threadId, {
+          mediaUrl: await uploadImage(sender),
+          meetId: (await createMeet()).id,
+        });
+      }
+      const querySpy = vi.spyOn(db, 'query');
+      onTestFinished(() => querySpy.mockRestore());
+
+      await sender.get(`/threads/${threadId}/messages`, { limit }).expect(200);
+
+      // The socket adapter sends its heartbeat through the same pool.
+      expect(
+        querySpy.mock.calls.filter(([sql]) => !String(sql).includes('pg_notify')),
+      ).toHaveLength(4);
+    },
+  );
 
   it.each(['abc', '-1', '1e30'])('refuses the cursor %s', async cursor => {
     const { sender, threadId } = await createDirectFixture();

@@ -91,8 +91,11 @@ export async function isInThreadRoom(socket: Socket, threadId: string): Promise<
  * Connects a socket, and returns a function that resolves to the messages it has received. That
  * function waits for a sentinel message, so that a test can assert that nothing arrived without a delay.
  */
-export async function recordMessages(user: TestUser): Promise<() => Promise<Message[]>> {
-  const socket = await connectSocket(user);
+export async function recordMessages(
+  user: TestUser,
+  serverUrl?: string,
+): Promise<() => Promise<Message[]>> {
+  const socket = await connectSocket(user, serverUrl);
   const sentinelId = randomUUID();
   const messages: Message[] = [];
   const sentinelArrival = new Promise<void>(resolve =>
