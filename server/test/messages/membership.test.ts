@@ -91,6 +91,15 @@ describe('a change of membership', () => {
     expect(await getReceivedMessages()).toMatchObject([{ text: 'Before' }]);
   });
 
+  it("removes a former member's open socket from the room", async () => {
+    const { admin, member, threadId } = await createGroupFixture();
+    const socket = await connectSocket(member);
+
+    await admin.delete(`/threads/${threadId}/members/${member.id}`).expect(204);
+
+    await expect.poll(() => isInThreadRoom(socket, threadId)).toBe(false);
+  });
+
   it('hides the history from a member who left', async () => {
     const { member, threadId } = await createGroupFixture();
 

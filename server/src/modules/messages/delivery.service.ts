@@ -3,7 +3,6 @@ import { getUserRoom } from '../../realtime/rooms.ts';
 import { notifyUsers } from '../notifications/notifications.service.ts';
 import type { Recipient } from './messages.queries.ts';
 import type { Message } from './messages.schemas.ts';
-import { getThreadRoom } from './threadRooms.ts';
 
 const MAX_PREVIEW_LENGTH = 200;
 
@@ -45,28 +44,33 @@ async function notifyRecipients(
   });
 }
 
-function getUserRooms(recipients: Recipient[]): string[] {
-  return recipients.map(({ userId }) => getUserRoom(userId));
-}
-
-function emitMessage({ io }: AppContext, { message, recipients }: Delivery): void {
-  const blockedRooms = getUserRooms(recipients.filter(({ isBlocked }) => isBlocked));
-  const meetViewerRooms = getUserRooms(recipients.filter(({ canSeeMeet }) => canSeeMeet));
-
-  io.to(getThreadRoom(message.threadId))
-    .except([...blockedRooms, ...meetViewerRooms])
-    .emit('message:new', { ...message, meet: null });
-  if (meetViewerRooms.length > 0) {
-    io.to(meetViewerRooms).except(blockedRooms).emit('message:new', message);
+/**
+ * Addresses the members' own rooms, not the thread's room: the adapter applies a change of rooms
+ * asynchronously, so that room could still hold a member whose removal has committed.
+ */
+function emitMessage({ io }: AppContext, message: Message, recipients: Recipient[]): void {
+  // socket.io sends to every socket if the list of rooms is empty.
+  if (recipients.length > 0) {
+    io.to(recipients.map(({ userId }) => getUserRoom(userId))).emit('message:new', message);
   }
 }
 
 /** Sends a committed message to the members' sockets, and notifies those who have not muted the thread. */
 export async function deliverMessage(context: AppContext, delivery: Delivery): Promise<void> {
+  const { message, recipients } = delivery;
   // The notification is stored first, so that a member who reads the message at once also clears it.
   try {
     await notifyRecipients(context, delivery);
   } finally {
-    emitMessage(context, delivery);
+    emitMessage(
+      context,
+      message,
+      recipients.filter(({ canSeeMeet }) => canSeeMeet),
+    );
+    emitMessage(
+      context,
+      { ...message, meet: null },
+      recipients.filter(({ canSeeMeet }) => !canSeeMeet),
+    );
   }
 }

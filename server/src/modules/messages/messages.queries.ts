@@ -101,20 +101,17 @@ export async function selectVisibleMeets(
 export interface Recipient {
   userId: string;
   isMuted: boolean;
-  /** True if a block separates this member from the sender. */
-  isBlocked: boolean;
   canSeeMeet: boolean;
 }
 
-/** Returns every member of the message's thread, including the sender. */
+/** Returns the members who may see the message, including its sender. */
 export async function selectRecipients(db: Queryable, message: MessageRow): Promise<Recipient[]> {
   const { rows } = await db.query<Recipient>(
     `SELECT user_id AS "userId", is_muted AS "isMuted",
-            NOT (${buildNotBlockedSql('$2', 'member.user_id')}) AS "isBlocked",
             EXISTS (SELECT FROM meets
                     WHERE meets.id = $3 AND ${buildMeetVisibilitySql('member.user_id')}) AS "canSeeMeet"
      FROM thread_members member
-     WHERE thread_id = $1`,
+     WHERE thread_id = $1 AND ${buildNotBlockedSql('$2', 'member.user_id')}`,
     [message.threadId, message.senderId, message.meetId],
   );
   return rows;

@@ -5,7 +5,7 @@ import { selectMemberThreadIds, type Membership } from './members.queries.ts';
 
 export const getThreadRoom = (threadId: string): string => `thread:${threadId}`;
 
-/** Runs in the handshake, so that a history fetched after connecting leaves no gap before the first event. */
+/** Runs in the handshake, so that a client that refetches after connecting misses no later event. */
 export async function joinThreadRooms({ db }: AppContext, socket: ClientSocket): Promise<void> {
   const threadIds = await selectMemberThreadIds(db, socket.data.userId);
   await socket.join(threadIds.map(getThreadRoom));
