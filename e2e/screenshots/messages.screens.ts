@@ -77,8 +77,8 @@ test('sharing a meet', async ({ openDevice }) => {
   const meet = await createMeet(await createAccount(), { title: 'Harbor Sunrise Run' });
   const device = await openDevice(await signInMainAccount());
   await device.openLink(`meets/${meet.id}`);
-  await device.getButton(/^Share/).click();
-  await device.getButton(/message|chat/i).click();
+  await device.getButton('Share').click();
+  await device.getButton(/Send in a message/).click();
   await device.page.getByRole('checkbox', { name: 'Zoe Martin' }).click();
   await captureScreen(device, 'messages-share-meet');
 });

@@ -28,7 +28,7 @@ function ConversationPlaceholder({ thread, history }: Omit<ConversationProps, 'm
         title={
           thread.kind === 'dm' ? `Say hi to ${getFirstName(thread.name)}` : 'Get the chat going'
         }
-        message="Ask about a build, plan a drive, or send a photo."
+        message="Ask about a build or plan the next drive."
       />
     );
   }
@@ -48,7 +48,7 @@ export function Conversation({ thread, messages, history }: ConversationProps) {
     <KeyboardScreen isFullBleed>
       <ThreadHeader thread={thread} />
       <View style={!isOnline && styles.offlineBanner}>
-        <OfflineBanner message="You're offline. Messages send when you reconnect." />
+        <OfflineBanner message="You're offline. Messages will send later." />
       </View>
       {isOnline && hasMessages && history.error !== undefined && (
         <Banner

@@ -11,7 +11,7 @@ import type { ThreadMessage } from '../../store/messages/messageSelectors';
 import { KEPT_MESSAGE_COUNT } from '../../store/messages/messagesSlice';
 import { size, spacing, useTheme } from '../../theme';
 import { MINUTE_MS } from '../../utils/time';
-import { Button, Column, IconButton, Text, useToast } from '../ui';
+import { Button, Column, IconButton, useToast } from '../ui';
 import { MessageRow } from './MessageRow';
 import { buildMessageRows, getPhotoUris } from './messageRows';
 
@@ -37,11 +37,6 @@ function HistoryStart({ history, onLoadOlder }: { history: ThreadHistory; onLoad
       )}
       {hasOlder && !isLoadingOlder && (
         <Button variant="link" isCompact label="Load earlier messages" onPress={onLoadOlder} />
-      )}
-      {!hasOlder && history.isLoaded && (
-        <Text variant="caption" color="textMuted">
-          This is the start of the chat
-        </Text>
       )}
     </Column>
   );
