@@ -6,8 +6,14 @@ import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { ThreadMessage } from '../../store/messages/messageSelectors';
 import { spacing } from '../../theme';
-import { Banner, EmptyState, ErrorState, OfflineBanner, ScrollContent } from '../ui';
-import { KeyboardScreen } from './KeyboardScreen';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  KeyboardScreen,
+  OfflineBanner,
+  ScrollContent,
+} from '../ui';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { MessageSkeletons } from './MessageSkeletons';

@@ -44,7 +44,7 @@ export function MeetBubble({ meet, nowMs, shapeStyle, onLongPress }: MeetBubbleP
       style={[styles.bubble, shapeStyle]}
     >
       {meet ? (
-        <MeetDateTile meet={meet} />
+        <MeetDateTile meet={meet} nowMs={nowMs} />
       ) : (
         <IconCircle name="eye-off-outline" color="textMuted" />
       )}

@@ -6,10 +6,17 @@ import { LIMITS } from '../../services/api/generated/limits';
 import { MESSAGE_ERROR_MESSAGES } from '../../services/errorMessages/messages';
 import { spacing } from '../../theme';
 import { UserRow } from '../profile/UserRow';
-import { ActionBar, Banner, Button, Chip, OfflineBanner, ScreenHeader } from '../ui';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  Chip,
+  KeyboardScreen,
+  OfflineBanner,
+  ScreenHeader,
+} from '../ui';
 import { CheckRow } from './CheckRow';
 import { ContactList } from './ContactList';
-import { KeyboardScreen } from './KeyboardScreen';
 
 interface MemberPickerProps {
   title: string;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { KeyboardScreen } from '../../components/messages/KeyboardScreen';
 import { RecipientPicker } from '../../components/messages/RecipientPicker';
 import {
   ActionBar,
   Column,
+  Icon,
   IconButton,
+  KeyboardScreen,
   LoadingScreen,
   OfflineBanner,
   Row,
@@ -12,7 +13,6 @@ import {
   ScreenHeader,
   Text,
   TextField,
-  Icon,
   useToast,
 } from '../../components/ui';
 import { useSelection } from '../../hooks/messages/useSelection';

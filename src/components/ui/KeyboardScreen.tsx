@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
-import { Screen } from '../ui';
+import { Screen } from './Screen';
 
 /** A screen that shrinks above the keyboard, so that its list and its closing ActionBar stay in view. */
 export function KeyboardScreen({
