@@ -1,5 +1,6 @@
 import type { ConnectedAdapter } from '../../hooks/scanner/useAdapterConnection';
 import { useGaugeValues } from '../../hooks/scanner/useGaugeValues';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useUnits } from '../../hooks/usePreferences';
 import { getDeviceName } from '../../services/obd/adapters';
 import { buildGaugeReadouts } from '../../services/obd/gaugeReadouts';
@@ -14,6 +15,7 @@ interface GaugesPanelProps {
 }
 
 export function GaugesPanel({ adapter, onDisconnect }: GaugesPanelProps) {
+  useKeepAwake();
   const values = useGaugeValues(adapter);
   const { rpm, speed, boost, coolant, throttle, battery } = buildGaugeReadouts(
     values ?? {},
