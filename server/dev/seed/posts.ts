@@ -29,7 +29,7 @@ export const POSTS: SeedPost[] = [
   },
   {
     handle: 'maya_964',
-    ageHours: 0.6,
+    ageHours: 1,
     isRecap: true,
     clubName: 'Air-Cooled Chicago',
     likeCount: 23,
@@ -48,7 +48,7 @@ export const POSTS: SeedPost[] = [
   },
   {
     handle: 'zoe_supra',
-    ageHours: 0.9,
+    ageHours: 1.1,
     isRecap: true,
     likeCount: 14,
     text: 'Mei parked in the only patch of good light. Message me if I shot your car today.',

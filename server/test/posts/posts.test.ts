@@ -204,6 +204,15 @@ describe('a post to a club', () => {
     expect(await listTexts(club.admin, `/clubs/${club.id}/posts`)).toEqual([]);
   });
 
+  it('can be deleted by its author after leaving a private club', async () => {
+    const club = await createClub({ isPrivate: true });
+    const author = await addClubMember(club);
+    const post = await createPost(author, { clubId: club.id });
+    await author.delete(`/clubs/${club.id}/membership`);
+
+    expect((await author.delete(`/posts/${post.id}`)).status).toBe(204);
+  });
+
   it('cannot be deleted by another member', async () => {
     const club = await createClub();
     const post = await createPost(club.admin, { clubId: club.id });

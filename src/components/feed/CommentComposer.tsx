@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import { v4 as generateId } from 'uuid';
 import { z } from 'zod';
+import { useUnsentCommentGuard } from '../../hooks/feed/useUnsentCommentGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { longTextRule } from '../../services/formRules';
 import { addComment } from '../../store/feed/postReactions';
@@ -29,6 +30,7 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
     onSent();
   });
   const isBlank = form.watch('text').trim() === '';
+  useUnsentCommentGuard(!isBlank);
 
   return (
     <ActionBar>

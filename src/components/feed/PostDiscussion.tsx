@@ -1,8 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServerEvent } from '../../hooks/useServerEvent';
 import type { Post, PostComment } from '../../services/api/generated/endpoints';
 import { useCommentPagesInfiniteQuery } from '../../services/api/postLists';
@@ -18,9 +16,8 @@ interface PostDiscussionProps {
   onDeleted(): void;
 }
 
-/** A post above its comments, with the comment field docked above the keyboard. */
+/** A post above its comments and the comment field. */
 export function PostDiscussion({ post, refetchPost, onDeleted }: PostDiscussionProps) {
-  const insets = useSafeAreaInsets();
   const { showToast } = useToast();
   const query = useCommentPagesInfiniteQuery({ postId: post.id });
   const listRef = useRef<FlashListRef<PostComment>>(null);
@@ -50,11 +47,7 @@ export function PostDiscussion({ post, refetchPost, onDeleted }: PostDiscussionP
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-Math.max(0, insets.bottom - spacing.md)}
-      style={styles.container}
-    >
+    <>
       <PagedList
         ref={listRef}
         query={{ ...query, refetch: refetchAll }}
@@ -82,11 +75,10 @@ export function PostDiscussion({ post, refetchPost, onDeleted }: PostDiscussionP
         }
       />
       <CommentComposer postId={post.id} inputRef={inputRef} onSent={handleCommentSent} />
-    </KeyboardAvoidingView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   heading: { marginTop: spacing.xl, marginBottom: spacing.md },
 });

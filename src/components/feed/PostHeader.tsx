@@ -19,6 +19,8 @@ export function PostHeader({ post, onDeleted }: { post: Post; onDeleted?(): void
   const nowMs = useNow(MINUTE_MS);
   const openMenu = usePostMenu(post, onDeleted);
   const { author } = post;
+  const context = joinDetails(KIND_LABELS[post.kind], post.clubName);
+  const age = formatAge(post.createdAt, nowMs);
 
   return (
     <Row style={styles.header}>
@@ -31,9 +33,16 @@ export function PostHeader({ post, onDeleted }: { post: Post; onDeleted?(): void
           <Text variant="bodyStrong" numberOfLines={1}>
             {author.displayName}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {joinDetails(KIND_LABELS[post.kind], post.clubName, formatAge(post.createdAt, nowMs))}
-          </Text>
+          <Row gap="xs">
+            {context ? (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {context}
+              </Text>
+            ) : null}
+            <Text variant="caption" color="textMuted" style={styles.age}>
+              {context ? `· ${age}` : age}
+            </Text>
+          </Row>
         </Column>
       </PressableScale>
       <IconButton
@@ -48,6 +57,7 @@ export function PostHeader({ post, onDeleted }: { post: Post; onDeleted?(): void
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  age: { flexShrink: 0 },
   author: {
     flex: 1,
     minHeight: size.touchTarget,

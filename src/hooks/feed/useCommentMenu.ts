@@ -9,15 +9,20 @@ import { useReportMenuItem } from '../useReportMenuItem';
 export function useCommentMenu(post: Post, comment: PostComment): () => void {
   const dispatch = useAppDispatch();
   const isOwnComment = useAppSelector(selectMe).id === comment.author.id;
-  const { showMenu } = useDialogs();
-  const { showToast, showError } = useToast();
+  const { showMenu, confirmAction } = useDialogs();
+  const { showError } = useToast();
   const buildReportItem = useReportMenuItem();
 
-  function deleteComment(): void {
-    dispatch(removeComment({ postId: post.id, commentId: comment.id })).then(
-      () => showToast('Comment deleted.'),
-      showError,
-    );
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this comment?',
+      message: "This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(removeComment({ postId: post.id, commentId: comment.id }));
+    }
   }
 
   return () => {
@@ -27,7 +32,7 @@ export function useCommentMenu(post: Post, comment: PostComment): () => void {
         label: 'Delete comment',
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: deleteComment,
+        onPress: () => confirmDeletion().catch(showError),
       });
     }
     showMenu(isOwnComment ? 'Your comment' : `Comment by ${comment.author.displayName}`, items);

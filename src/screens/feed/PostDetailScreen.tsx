@@ -1,6 +1,7 @@
 import { PostDiscussion } from '../../components/feed/PostDiscussion';
 import { PostSkeleton } from '../../components/feed/PostList';
-import { LoadingScreen, OfflineBanner, Screen, ScreenHeader } from '../../components/ui';
+import { KeyboardScreen } from '../../components/messages/KeyboardScreen';
+import { LoadingScreen, OfflineBanner, ScreenHeader } from '../../components/ui';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/apiError';
 import { useGetPostQuery } from '../../services/api/generated/endpoints';
@@ -18,10 +19,10 @@ export function PostDetailScreen({ navigation, route }: RootStackScreenProps<'Po
     );
   }
   return (
-    <Screen>
+    <KeyboardScreen>
       <ScreenHeader title="Post" />
       <OfflineBanner />
       <PostDiscussion post={post} refetchPost={refetch} onDeleted={navigation.goBack} />
-    </Screen>
+    </KeyboardScreen>
   );
 }

@@ -32,12 +32,12 @@ export function describeAudience(
   if (!club) {
     return author.isPrivate
       ? 'Only followers you approved will see this.'
-      : 'Goes to your followers. Anyone can see it on your profile.';
+      : 'Anyone can also see it on your profile.';
   }
   if (author.isPrivate) {
     return "Your profile is private, so members who don't follow you won't see this.";
   }
   return club.isPrivate
     ? "Only the club's members will see this."
-    : "Goes to the club's members. Anyone can see it on the club's page.";
+    : "Anyone can also see it on the club's page.";
 }

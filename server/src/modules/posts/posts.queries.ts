@@ -12,6 +12,7 @@ export type PostRow = Pick<Post, 'id' | 'authorId' | 'kind' | 'text'> &
 export function buildPostVisibilitySql(viewerId: string): string {
   return `(${buildVisibilitySql({ viewerId, ownerId: 'posts.author_id' })}
     AND (posts.club_id IS NULL
+      OR posts.author_id = ${viewerId}
       OR ${buildIsClubMemberSql(viewerId, 'posts.club_id')}
       OR (SELECT NOT is_private FROM clubs WHERE clubs.id = posts.club_id)))`;
 }
