@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type Ref } from 'react';
-import { useForm } from 'react-hook-form';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useController, useForm } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { v4 as generateId } from 'uuid';
 import { z } from 'zod';
-import { useUnsentCommentGuard } from '../../hooks/feed/useUnsentCommentGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { longTextRule } from '../../services/formRules';
 import { addComment } from '../../store/feed/postReactions';
 import { useAppDispatch } from '../../store/hooks';
-import { ActionBar, Banner, Column, FormTextField, IconButton, Row } from '../ui';
+import { ActionBar, Banner, ComposerInput, IconButton, Row } from '../ui';
 
 const commentFormSchema = z.object({ text: longTextRule });
 
@@ -29,25 +29,23 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
     form.reset();
     onSent();
   });
-  const isBlank = form.watch('text').trim() === '';
-  useUnsentCommentGuard(!isBlank);
+  const { field, fieldState } = useController({ control: form.control, name: 'text' });
+  const errorMessage = fieldState.error?.message ?? formError;
+  const isBlank = field.value.trim() === '';
+  useDiscardGuard(!isBlank, { title: 'Discard your comment?', message: "It hasn't been posted." });
 
   return (
     <ActionBar>
-      {formError ? <Banner tone="danger" message={formError} /> : null}
-      <Row gap="sm">
-        <Column flex>
-          <FormTextField
-            ref={inputRef}
-            control={form.control}
-            name="text"
-            label="Comment"
-            isLabelHidden
-            placeholder="Add a comment"
-            multiline
-            style={styles.input}
-          />
-        </Column>
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <Row gap="sm" align="flex-end">
+        <ComposerInput
+          ref={inputRef}
+          label="Comment"
+          placeholder="Add a comment"
+          value={field.value}
+          isInvalid={fieldState.invalid}
+          onChangeText={field.onChange}
+        />
         <IconButton
           variant="primary"
           icon="arrow-up"
@@ -59,5 +57,3 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 0, maxHeight: 120, alignSelf: 'center' } });

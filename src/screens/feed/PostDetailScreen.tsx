@@ -1,7 +1,6 @@
 import { PostDiscussion } from '../../components/feed/PostDiscussion';
 import { PostSkeleton } from '../../components/feed/PostList';
-import { KeyboardScreen } from '../../components/messages/KeyboardScreen';
-import { LoadingScreen, OfflineBanner, ScreenHeader } from '../../components/ui';
+import { KeyboardScreen, LoadingScreen, OfflineBanner, ScreenHeader } from '../../components/ui';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/apiError';
 import { useGetPostQuery } from '../../services/api/generated/endpoints';

@@ -22,8 +22,9 @@ export async function selectClubMembers(
 ): Promise<Page<ClubMember>> {
   const isVisibleSql = buildVisibilitySql({
     viewerId: '$1',
-    ownerId: 'users.id',
-    isPublic: `(NOT users.is_private OR ${buildIsClubMemberSql('$1', '$2')})`,
+    ownerId: 'member.user_id',
+    isPublic: `(${buildIsClubMemberSql('$1', '$2')}
+      OR (SELECT NOT is_private FROM users WHERE id = member.user_id))`,
   });
   const { rows } = await db.query<ClubMember>(
     `SELECT users.id, handle, display_name AS "displayName", avatar_url AS "avatarUrl",
