@@ -19,14 +19,15 @@ import {
   type ScheduledSeedMeet,
   type SeedMeet,
 } from './meets.ts';
-import { MAIN_HANDLE, MEMBERS, TEST_LOGINS } from './members.ts';
+import { MAIN_HANDLE, MEMBERS } from './members.ts';
 import { getSeedUserId, type SeedContext } from './seedContext.ts';
 
 const TIME_ZONE = 'America/Chicago';
 const MEET_DURATION_HOURS = 4;
 const CHECK_IN_COUNT = 16;
 
-const CROWD_HANDLES = MEMBERS.slice(TEST_LOGINS.length).map(member => member.handle);
+/** Omits the first two test logins, so that a developer can RSVP and check in with them. */
+const CROWD_HANDLES = MEMBERS.slice(2).map(member => member.handle);
 
 interface SeedAttendee {
   userId: string;

@@ -33,7 +33,7 @@ export function MeetMarker({ type, presentCount, ...markerProps }: MeetMarkerPro
     >
       <View style={styles.marker}>
         <View style={isLive && styles.liveHalo}>
-          <View style={[styles.tip, isLive && styles.liveTip]} />
+          <View style={[styles.tip, isLive && styles.liveTip, { backgroundColor: fill }]} />
           <View style={[styles.bubble, isLive && styles.liveBubble, { backgroundColor: fill }]}>
             <Icon name={icon} size={17} color="onPrimary" />
             {isLive && (
@@ -70,12 +70,14 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   },
   tip: {
     position: 'absolute',
-    bottom: -5,
+    bottom: -6,
     alignSelf: 'center',
-    width: 12,
-    height: 12,
+    width: 16,
+    height: 16,
     transform: [{ rotate: '45deg' }],
-    backgroundColor: colors.onPrimary,
+    borderRadius: 3,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
   },
-  liveTip: { bottom: 0 },
+  liveTip: { bottom: -1 },
 }));

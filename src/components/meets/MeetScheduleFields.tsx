@@ -7,11 +7,11 @@ import {
   type MeetFormOutput,
   type MeetFormValues,
 } from '../../services/meets/meetForm';
-import { MEET_TYPE_OPTIONS } from '../../theme/meetTypes';
 import type { MeetType } from '../../services/api/generated/endpoints';
 import { formatWeeklyRepeat } from '../../utils/meetTime';
-import { ChipGroup, Field, RowGroup, SwitchRow } from '../ui';
+import { Field, RowGroup, SwitchRow } from '../ui';
 import { DateTimeField } from './DateTimeField';
+import { MeetTypePicker } from './MeetTypePicker';
 
 interface MeetScheduleFieldsProps {
   control: Control<MeetFormValues, unknown, MeetFormOutput>;
@@ -49,12 +49,7 @@ export function MeetScheduleFields({ control, hasDefaultTimes }: MeetScheduleFie
   return (
     <>
       <Field label="Type">
-        <ChipGroup
-          label="Type"
-          options={MEET_TYPE_OPTIONS}
-          value={type.value}
-          onChange={changeType}
-        />
+        <MeetTypePicker value={type.value} onChange={changeType} />
       </Field>
       <DateTimeField
         label="Start"

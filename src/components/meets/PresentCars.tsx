@@ -3,6 +3,7 @@ import { useAttendeeUpdates } from '../../hooks/meets/useAttendeeUpdates';
 import type { MeetSummary } from '../../services/api/generated/endpoints';
 import { useAttendeePreviewQuery, type AttendeeListArg } from '../../services/api/meetLists';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { formatCarName } from '../../utils/carName';
 import { formatNumber } from '../../utils/locale';
 import { CarImage } from '../garage/CarImage';
 import { Row, Skeleton, Text } from '../ui';
@@ -32,9 +33,9 @@ export function PresentCars({ meet }: { meet: MeetSummary }) {
     return null;
   }
   return (
-    <Row gap="xs" style={styles.row} aria-hidden>
+    <Row gap="xs" style={styles.row}>
       {cars.map(car => (
-        <View key={car.id} style={styles.carTile}>
+        <View key={car.id} role="img" aria-label={formatCarName(car)} style={styles.carTile}>
           <CarImage car={car} height={TILE_HEIGHT} />
         </View>
       ))}

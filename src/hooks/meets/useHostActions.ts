@@ -28,7 +28,7 @@ export function useHostActions(meet: Meet): HostActions {
     showMenu('Cancel this weekly meet?', [
       {
         label: 'Cancel this week',
-        description: "Everyone going is told. It's back on the week after.",
+        description: 'Everyone going is told. Later weeks stay on.',
         icon: 'calendar-clear-outline',
         isDestructive: true,
         onPress: () => submitCancellation('occurrence'),

@@ -55,7 +55,7 @@ export function useMeetMenus(meet: Meet): { showShareMenu(): void; showOptionsMe
     return [
       { label: 'Edit meet', icon: 'create-outline', onPress: editMeet },
       recapItem,
-      hostAgainItem,
+      ...(meet.repeatsWeekly ? [] : [hostAgainItem]),
       {
         label: 'Cancel meet',
         icon: 'close-circle-outline',

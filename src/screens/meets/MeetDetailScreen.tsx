@@ -52,7 +52,7 @@ export function MeetDetailScreen({ navigation, route }: RootStackScreenProps<'Me
         refreshControl={<RefreshControl {...refreshProps} progressViewOffset={insets.top} />}
       >
         <StillMap
-          region={createRegion(meet, STREET_SPAN_DEGREES / 3)}
+          region={createRegion(meet, STREET_SPAN_DEGREES / 2)}
           height={insets.top + MAP_HEIGHT}
           padding={{ top: insets.top + spacing.xxl, bottom: radius.sheet }}
         >

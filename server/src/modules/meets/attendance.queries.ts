@@ -90,8 +90,10 @@ export async function selectAttendees(
   viewerId: string,
   query: AttendeeQuery,
 ): Promise<Page<Attendee>> {
-  const { rows } = await db.query<Attendee>(
-    `WITH page AS MATERIALIZED (
+  // Prepared, because every watcher runs it after a check-in and planning costs more than running it.
+  const { rows } = await db.query<Attendee>({
+    name: `select_attendees_${query.source}`,
+    text: `WITH page AS MATERIALIZED (
        SELECT entry.*, ${buildVisibilitySql({ viewerId: '$1', ownerId: 'entry.user_id' })} AS is_visible
        FROM (${ATTENDEE_SOURCES[query.source]}) entry
        WHERE meet_id = $2
@@ -105,7 +107,7 @@ export async function selectAttendees(
             (SELECT summary FROM car_summaries WHERE is_visible AND id = page.car_id) AS car
      FROM page
      ORDER BY at DESC, id DESC`,
-    [viewerId, query.meetId, ...getPageParameters(query)],
-  );
+    values: [viewerId, query.meetId, ...getPageParameters(query)],
+  });
   return createPage(rows, query, attendee => attendee);
 }

@@ -45,18 +45,20 @@ export async function selectViewportMeets(
 ): Promise<ViewportMeets> {
   const crossesAntimeridian = viewport.west > viewport.east;
   // Not a prepared statement: the best index depends on the size of the viewport.
+  // The subquery limits the rows before their columns are formatted.
   const { rows } = await db.query<MeetSummary>(
     `SELECT ${buildMeetSummaryColumnsSql('$2')}
-     FROM meets
-     WHERE meets.status <> 'ended' AND end_at >= $2
-       AND lat BETWEEN $3 AND $4
-       AND (lng >= $5 ${crossesAntimeridian ? 'OR' : 'AND'} lng <= $6)
-       AND ($7::text IS NULL OR type = $7)
-       AND ($8::timestamptz IS NULL OR end_at > $8)
-       AND ($9::timestamptz IS NULL OR start_at < $9)
-       AND ${buildMeetVisibilitySql('$1')}
-     ORDER BY start_at, id
-     LIMIT $10`,
+     FROM (SELECT * FROM meets
+           WHERE status <> 'ended' AND end_at >= $2
+             AND lat BETWEEN $3 AND $4
+             AND (lng >= $5 ${crossesAntimeridian ? 'OR' : 'AND'} lng <= $6)
+             AND ($7::text IS NULL OR type = $7)
+             AND ($8::timestamptz IS NULL OR end_at > $8)
+             AND ($9::timestamptz IS NULL OR start_at < $9)
+             AND ${buildMeetVisibilitySql('$1')}
+           ORDER BY start_at, id
+           LIMIT $10) meets
+     ORDER BY start_at, id`,
     [
       viewerId,
       now,
@@ -82,8 +84,9 @@ export async function selectVisibleMeet(
   meetId: string,
   now: Date,
 ): Promise<Meet | undefined> {
-  const { rows } = await db.query<Meet>(
-    `SELECT ${buildMeetSummaryColumnsSql('$3')}, description, visibility, host.summary AS host,
+  const { rows } = await db.query<Meet>({
+    name: 'select_visible_meet',
+    text: `SELECT ${buildMeetSummaryColumnsSql('$3')}, description, visibility, host.summary AS host,
             repeats_weekly AS "repeatsWeekly", next_meet_id AS "nextMeetId",
             (SELECT count(*) FROM check_ins WHERE meet_id = $2) AS "checkInCount",
             rsvp.id IS NOT NULL AS "isGoing", check_in.id IS NOT NULL AS "isCheckedIn",
@@ -94,8 +97,8 @@ export async function selectVisibleMeet(
      LEFT JOIN check_ins check_in
        ON check_in.meet_id = $2 AND check_in.user_id = $1 AND check_in.checked_out_at IS NULL
      WHERE meets.id = $2 AND ${buildMeetVisibilitySql('$1')}`,
-    [viewerId, meetId, now],
-  );
+    values: [viewerId, meetId, now],
+  });
   return rows[0];
 }
 

@@ -3,14 +3,13 @@ import { createPage, getPageParameters, type Page } from '../../http/pagination.
 import { buildMeetSummaryColumnsSql, buildMeetVisibilitySql } from './meets.queries.ts';
 import type { MeetSummary, MyMeetsQuery } from './meets.schemas.ts';
 
-const HOSTED_IDS = 'SELECT id FROM meets WHERE host_id = $1';
 const JOINED_IDS = `SELECT meet_id FROM rsvps WHERE user_id = $1
-                    UNION SELECT meet_id FROM check_ins WHERE user_id = $1`;
+                    UNION ALL SELECT meet_id FROM check_ins WHERE user_id = $1`;
 
-const MEET_IDS_BY_LIST: Record<MyMeetsQuery['list'], string> = {
-  going: JOINED_IDS,
-  hosting: HOSTED_IDS,
-  history: `${JOINED_IDS} UNION ${HOSTED_IDS}`,
+const LIST_CONDITIONS: Record<MyMeetsQuery['list'], string> = {
+  going: `id = ANY (ARRAY(${JOINED_IDS}))`,
+  hosting: 'host_id = $1',
+  history: `(host_id = $1 OR id = ANY (ARRAY(${JOINED_IDS})))`,
 };
 
 export async function selectMyMeets(
@@ -23,13 +22,14 @@ export async function selectMyMeets(
   const [comparison, direction] = isHistory ? ['<', 'DESC'] : ['>', 'ASC'];
   const { rows } = await db.query<MeetSummary>(
     `SELECT ${buildMeetSummaryColumnsSql('$2')}
-     FROM meets
-     WHERE id IN (${MEET_IDS_BY_LIST[query.list]})
-       AND (is_cancelled OR end_at < $2) = $3
-       AND ${buildMeetVisibilitySql('$1')}
-       AND ($4::timestamptz IS NULL OR (start_at, id) ${comparison} ($4, $5::uuid))
-     ORDER BY start_at ${direction}, id ${direction}
-     LIMIT $6`,
+     FROM (SELECT * FROM meets
+           WHERE ${LIST_CONDITIONS[query.list]}
+             AND (is_cancelled OR end_at < $2) = $3
+             AND ${buildMeetVisibilitySql('$1')}
+             AND ($4::timestamptz IS NULL OR (start_at, id) ${comparison} ($4, $5::uuid))
+           ORDER BY start_at ${direction}, id ${direction}
+           LIMIT $6) meets
+     ORDER BY start_at ${direction}, id ${direction}`,
     [userId, now, isHistory, ...getPageParameters(query)],
   );
   return createPage(rows, query, ({ startAt, id }) => ({ at: startAt, id }));
