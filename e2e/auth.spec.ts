@@ -27,3 +27,11 @@ test('a wrong password is explained and the email is kept', async ({ openDevice 
   await expect(device.getText("That email and password don't match.")).toBeVisible();
   await expect(device.getField('Email')).toHaveValue(email);
 });
+
+test('Sign in with Apple creates an account', async ({ openDevice }) => {
+  const device = await openDevice();
+
+  await device.getButton('Sign in with Apple').click();
+
+  await expect(device.getText('Pick your handle')).toBeVisible();
+});

@@ -29,7 +29,7 @@ async function createSharedRecords(owner: TestUser, host: TestUser, members: Tes
   await owner.put(`/meets/${hostMeet.id}/rsvp`).expect(200);
   await owner
     .post(`/meets/${hostMeet.id}/check-in`, { lat: hostMeet.lat, lng: hostMeet.lng })
-    .ok(response => response.ok);
+    .expect(200);
 
   const club = await createClub({}, host);
   for (const member of [owner, ...members]) {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -28,6 +29,9 @@ export function CredentialsForm({ mode }: { mode: AuthMode }) {
     resolver: zodResolver(SCHEMAS[mode]),
     defaultValues: { email: '', password: '' },
   });
+
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [clearErrors, mode]);
 
   const { submitForm, isSubmitting, formError } = useFormSubmit(form, async body => {
     const request = isRegistering ? registerUser({ body }) : signIn({ body });

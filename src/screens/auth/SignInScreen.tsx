@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { AppleSignIn } from '../../components/auth/AppleSignIn';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CredentialsForm, type AuthMode } from '../../components/auth/CredentialsForm';
-import { LegalLinks } from '../../components/auth/LegalLinks';
 import { SignInHero } from '../../components/auth/SignInHero';
+import { LegalLinks } from '../../components/premium/LegalLinks';
 import { SegmentedControl } from '../../components/ui';
 
 const MODES: { value: AuthMode; label: string }[] = [

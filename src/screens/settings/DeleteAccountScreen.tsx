@@ -32,7 +32,7 @@ export function DeleteAccountScreen() {
         icon="trash"
         iconColor="danger"
         title="This can't be undone"
-        message="Your account is deleted right away, on every device."
+        message="Your account is deleted right away, and all your devices are signed out."
       />
       <RowGroup>
         <ListRow

@@ -3,6 +3,8 @@ import { UserStorage } from '../persistence/UserStorage';
 import type { Runtime } from '../runtime';
 import { selectMe } from './accountSlice';
 
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
 /** Removes the user's data and tokens from this phone, which leads to Sign-in. */
 async function clearLocalAccount({
   store,
@@ -21,7 +23,10 @@ async function clearLocalAccount({
 /** Works offline too: a session that the server was not told about expires when idle. */
 export async function signOut(runtime: Runtime): Promise<void> {
   runtime.realtime.disconnect();
-  await runtime.store.dispatch(api.endpoints.signOut.initiate());
+  const request = runtime.store.dispatch(api.endpoints.signOut.initiate());
+  const timer = setTimeout(() => request.abort(), SIGN_OUT_TIMEOUT_MS);
+  await request;
+  clearTimeout(timer);
   await clearLocalAccount(runtime);
 }
 
