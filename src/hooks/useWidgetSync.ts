@@ -12,7 +12,7 @@ import {
   buildWidgetCruise,
 } from '../services/widgets/widgetSnapshot';
 import { selectMe } from '../store/account/accountSlice';
-import { selectConvoy } from '../store/cruise/cruiseSummary';
+import { selectConvoy } from '../store/cruise/selectConvoy';
 import { selectFix, selectIsForeground } from '../store/deviceSlice';
 import { selectCars } from '../store/garage/garageSelectors';
 import { useAppSelector } from '../store/hooks';

@@ -1,5 +1,5 @@
 import type { Convoy } from '../../services/cruise/convoy';
-import { selectConvoy } from '../../store/cruise/cruiseSummary';
+import { selectConvoy } from '../../store/cruise/selectConvoy';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../useNow';
 

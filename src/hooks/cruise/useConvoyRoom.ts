@@ -3,7 +3,7 @@ import { ConvoyMonitor } from '../../services/cruise/ConvoyMonitor';
 import { isAccessError } from '../../services/api/apiError';
 import { snapshotCleared, snapshotReceived } from '../../store/cruise/convoySlice';
 import { membershipEnded } from '../../store/cruise/cruiseSlice';
-import { selectConvoy } from '../../store/cruise/cruiseSummary';
+import { selectConvoy } from '../../store/cruise/selectConvoy';
 import { selectIsSocketConnected } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { useRuntime } from '../useRuntime';

@@ -4,7 +4,7 @@ import type { UnitSystem } from '../../utils/distance';
 import { MINUTE_MS } from '../../utils/time';
 import { selectFix } from '../deviceSlice';
 import type { AppThunk } from '../store';
-import { selectConvoy } from './cruiseSummary';
+import { selectConvoy } from './selectConvoy';
 
 const MAX_PARKED_METERS_PER_SECOND = 1;
 const MAX_MOVING_FIX_AGE_MS = 15_000;
