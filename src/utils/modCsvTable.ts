@@ -1,3 +1,4 @@
+/// <reference path="./papaparse.d.ts" />
 import Papa from 'papaparse';
 
 /** Each field's header names, the preferred one first. */
@@ -100,7 +101,7 @@ function findHeader(text: string): {
 } {
   let header = { delimiter: ',', rowIndex: 0, indexes: new Map<CsvField, number>() };
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
+    const { data } = Papa.parse(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
     for (const [rowIndex, indexes] of data.map(findColumnIndexes).entries()) {
       if (indexes.size > header.indexes.size) {
         header = { delimiter, rowIndex, indexes };
@@ -114,7 +115,7 @@ function findHeader(text: string): {
 export function parseCsvTable(fileText: string): CsvTable {
   const text = fileText.replace(/\r*\n|\r/g, '\n');
   const { delimiter, rowIndex, indexes } = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { data, errors } = Papa.parse(text, { delimiter });
   const quoteErrorIndexes = new Set(errors.map(error => error.row));
   const headerCells = data[rowIndex] ?? [];
 

@@ -30,11 +30,13 @@ export function retryChanges(recordIds: string[]): AppThunk {
     const changes = selectFailedChangesById(getState(), recordIds).map(
       ({ collection, version }) => {
         const writeTime = getNextWriteTime(getState(), collection, version.id);
+        // Unlike the queued version, the phone's photo names its file, in case the upload expired.
+        const record = getState().garage[collection][version.id];
         return {
           collection,
-          version: isTombstone(version)
-            ? { ...version, deletedAt: writeTime }
-            : { ...version, updatedAt: writeTime },
+          version: record
+            ? { ...record, updatedAt: writeTime }
+            : { id: version.id, deletedAt: writeTime },
         };
       },
     );
