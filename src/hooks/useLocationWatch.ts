@@ -28,11 +28,12 @@ export function useLocationWatch(): LocationWatch {
   const isActive = useIsFocused() && isForeground;
 
   useEffect(() => {
+    let isCurrent = true;
     async function updatePermission(): Promise<void> {
       const status = await location.getPermission();
       if (status !== 'undetermined') {
         dispatch(locationPermissionChanged(status));
-      } else if (permission !== 'denied') {
+      } else if (isCurrent && permission !== 'denied') {
         // Android reports a refusal as undetermined, so the stored answer prevents a second prompt.
         dispatch(locationPermissionChanged(await location.requestPermission()));
       }
@@ -40,6 +41,9 @@ export function useLocationWatch(): LocationWatch {
     if (isActive) {
       updatePermission();
     }
+    return () => {
+      isCurrent = false;
+    };
   }, [isActive, permission, location, dispatch]);
 
   useEffect(() => {

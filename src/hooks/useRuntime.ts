@@ -27,7 +27,9 @@ export function useSessionRuntime(services: PlatformServices): Runtime | null {
       }
     }
 
-    let lastUpdate = sessions.loadSession().then(updateRuntime).catch(setLoadError);
+    // An unreadable keychain leads to Sign-in. The user's stored data stays.
+    const sessionLoad = sessions.loadSession().catch(services.crashReporter.reportError);
+    let lastUpdate = sessionLoad.then(updateRuntime).catch(setLoadError);
     const unsubscribe = sessions.subscribe(() => {
       lastUpdate = lastUpdate.then(updateRuntime).catch(setLoadError);
     });

@@ -132,7 +132,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
   return (
     <DialogContext value={dialogs}>
-      <Column flex aria-hidden={dialog !== null}>
+      <Column flex collapsable={false} aria-hidden={dialog !== null}>
         {children}
       </Column>
       {dialog && (
