@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../services/api/generated/limits';
 import { formatNumber } from '../../utils/locale';
-import { Column, IconButton, Row, TextField } from '../ui';
+import { Banner, ComposerInput, IconButton, Row } from '../ui';
 
 interface QuestionComposerProps {
   draft: string;
@@ -20,32 +19,29 @@ export function QuestionComposer({
   const text = draft.trim();
   const isTooLong = text.length > LIMITS.textLength;
   return (
-    <Row gap="sm" align="flex-end">
-      <Column flex>
-        <TextField
+    <>
+      {isTooLong && (
+        <Banner
+          tone="danger"
+          message={`Use up to ${formatNumber(LIMITS.textLength)} characters.`}
+        />
+      )}
+      <Row gap="sm" align="flex-end">
+        <ComposerInput
           label="Question"
-          isLabelHidden
-          multiline
           placeholder="Ask about this build"
-          error={isTooLong ? `Use up to ${formatNumber(LIMITS.textLength)} characters.` : undefined}
+          isInvalid={isTooLong}
           value={draft}
           onChangeText={onDraftChange}
-          style={styles.input}
         />
-      </Column>
-      <IconButton
-        variant="primary"
-        icon="arrow-up"
-        label="Send"
-        disabled={text === '' || isTooLong || isBlocked}
-        onPress={() => onSend(text)}
-        style={styles.sendButton}
-      />
-    </Row>
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label="Send"
+          disabled={text === '' || isTooLong || isBlocked}
+          onPress={() => onSend(text)}
+        />
+      </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 50, maxHeight: 120, paddingTop: 15, paddingBottom: 15 },
-  sendButton: { marginBottom: 4 },
-});

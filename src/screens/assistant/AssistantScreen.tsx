@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState } from 'react';
 import { ConversationMenu } from '../../components/assistant/ConversationMenu';
 import { ConversationSkeleton } from '../../components/assistant/ConversationSkeleton';
 import { MessageList } from '../../components/assistant/MessageList';
 import { QuestionComposer } from '../../components/assistant/QuestionComposer';
 import { StarterQuestions } from '../../components/assistant/StarterQuestions';
 import {
+  ActionBar,
   Banner,
   Button,
   EmptyState,
+  KeyboardScreen,
   LoadingScreen,
   OfflineBanner,
   Screen,
@@ -26,13 +25,11 @@ import { PREMIUM_ERROR_MESSAGES } from '../../services/errorMessages/premium';
 import { selectIsPremium } from '../../store/account/accountSlice';
 import { selectCar } from '../../store/garage/garageSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { spacing } from '../../theme';
 
 const TITLE = 'Build assistant';
 
 export function AssistantScreen({ navigation, route }: RootStackScreenProps<'Assistant'>) {
   const { carId } = route.params;
-  const insets = useSafeAreaInsets();
   const car = useAppSelector(state => selectCar(state, carId));
   const isPremium = useAppSelector(selectIsPremium);
   const statusQuery = useGetAssistantStatusQuery();
@@ -90,59 +87,54 @@ export function AssistantScreen({ navigation, route }: RootStackScreenProps<'Ass
     setDraft(`${text}\n${draft}`.trim());
   }
 
-  function renderFooter(): ReactElement | null {
-    if (!isAvailable) {
-      return isEmpty ? null : <Banner message={PREMIUM_ERROR_MESSAGES.assistant_unavailable} />;
-    }
-    return isPremium ? (
-      <QuestionComposer
-        draft={draft}
-        isBlocked={openQuestion !== null}
-        onDraftChange={setDraft}
-        onSend={sendQuestion}
-      />
-    ) : (
-      <Button
-        variant="premium"
-        label="Get Premium to ask more"
-        onPress={() => navigation.navigate('Paywall', { benefit: 'assistant' })}
-      />
+  if (isEmpty && !isAvailable) {
+    return (
+      <Screen>
+        <ScreenHeader title={TITLE} />
+        <EmptyState
+          bodyStyle={car.bodyStyle}
+          title="The assistant is unavailable"
+          message="Check back later. You can still plan parts on the wishlist."
+        />
+      </Screen>
     );
   }
-
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home indicator, so the footer's inset may slide under it.
-      keyboardVerticalOffset={Math.min(0, spacing.md - insets.bottom)}
-      style={styles.container}
-    >
-      <Screen footer={renderFooter()}>
-        <ScreenHeader
-          title={TITLE}
-          actions={
-            <ConversationMenu
-              carId={carId}
-              hasMessages={messages.length > 0}
-              hasConsented={hasConsented}
-            />
-          }
-        />
-        <OfflineBanner />
-        {!isEmpty && (
-          <MessageList car={car} conversation={conversation} onEditQuestion={editQuestion} />
-        )}
-        {isEmpty && isAvailable && <StarterQuestions car={car} onAsk={sendQuestion} />}
-        {isEmpty && !isAvailable && (
-          <EmptyState
-            bodyStyle={car.bodyStyle}
-            title="The assistant is unavailable"
-            message="Check back later. You can still plan parts on the wishlist."
+    <KeyboardScreen>
+      <ScreenHeader
+        title={TITLE}
+        actions={
+          <ConversationMenu
+            carId={carId}
+            hasMessages={messages.length > 0}
+            hasConsented={hasConsented}
+          />
+        }
+      />
+      <OfflineBanner />
+      {isEmpty ? (
+        <StarterQuestions car={car} onAsk={sendQuestion} />
+      ) : (
+        <MessageList car={car} conversation={conversation} onEditQuestion={editQuestion} />
+      )}
+      <ActionBar>
+        {!isAvailable && <Banner message={PREMIUM_ERROR_MESSAGES.assistant_unavailable} />}
+        {isAvailable && isPremium && (
+          <QuestionComposer
+            draft={draft}
+            isBlocked={openQuestion !== null}
+            onDraftChange={setDraft}
+            onSend={sendQuestion}
           />
         )}
-      </Screen>
-    </KeyboardAvoidingView>
+        {isAvailable && !isPremium && (
+          <Button
+            variant="premium"
+            label="Get Premium to ask more"
+            onPress={() => navigation.navigate('Paywall', { benefit: 'assistant' })}
+          />
+        )}
+      </ActionBar>
+    </KeyboardScreen>
   );
 }
-
-const styles = StyleSheet.create({ container: { flex: 1 } });
