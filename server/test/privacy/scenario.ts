@@ -6,6 +6,7 @@ import { createMeet } from '../support/meets.ts';
 import { createDirectThread, createGroup, sendMessage } from '../support/messages.ts';
 import { createComment, createPost } from '../support/posts.ts';
 import { createFollow } from '../support/relationships.ts';
+import { createSpot } from '../support/spots.ts';
 
 async function createOwnRecords(owner: TestUser) {
   const car = await createCar(owner);
@@ -20,6 +21,7 @@ async function createOwnRecords(owner: TestUser) {
     followersMeet: await createMeet({ visibility: 'followers' }, owner),
     publicMeet: await createMeet({ visibility: 'public' }, owner),
     cruise: await createCruise(owner),
+    spot: await createSpot(owner),
   };
 }
 

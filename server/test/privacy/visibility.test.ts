@@ -35,6 +35,11 @@ const RULES: VisibilityRule[] = [
       comments: ({ post, comment }) => createHttpProbe(`/posts/${post.id}/comments`, comment.id),
       recap: ({ hostMeet, recap }) => createHttpProbe(`/meets/${hostMeet.id}/posts`, recap.id),
       'club post': ({ club, clubPost }) => createHttpProbe(`/clubs/${club.id}/posts`, clubPost.id),
+      'spot list': ({ owner, spot }) => createHttpProbe(`/users/${owner.id}/spots`, spot.id),
+      collection: ({ owner, spot }) =>
+        createHttpProbe(`/users/${owner.id}/collection`, spot.photoUrl),
+      'leaderboard name': ({ owner }) =>
+        createHttpProbe('/leaderboard', owner.id, { period: 'all' }),
     },
   },
   {
@@ -68,6 +73,8 @@ const RULES: VisibilityRule[] = [
     expectedViewers: { private: OWNER, public: OWNER },
     records: {
       'mod price': ({ car }) => createHttpProbe(`/cars/${car.id}`, '987654321'),
+      'exact spot location': ({ owner, spot }) =>
+        createHttpProbe(`/users/${owner.id}/spots`, String(spot.lat)),
       'assistant history': ({ car }) => createHttpProbe(`/cars/${car.id}/assistant`, 'items'),
       cruise: ({ cruise }) => createHttpProbe(`/cruises/${cruise.id}`, cruise.id),
       'cruise positions': ({ cruise }) => createSocketProbe('cruise:join', { cruiseId: cruise.id }),

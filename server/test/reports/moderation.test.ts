@@ -10,6 +10,7 @@ import { createMeet } from '../support/meets.ts';
 import { createDirectThread, sendMessage } from '../support/messages.ts';
 import { createComment, createPost } from '../support/posts.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
+import { createSpot } from '../support/spots.ts';
 import { clock, context, db } from '../support/testServer.ts';
 
 let owner: TestUser;
@@ -81,6 +82,7 @@ describe('remove', () => {
     ['comment', async () => createComment(owner, (await createPost(owner)).id)],
     ['message', () => createMessage()],
     ['club', () => createClub({}, owner)],
+    ['spot', () => createSpot(owner)],
   ])('deletes a %s', async (subjectType, createSubject) => {
     const { id } = await createSubject();
 

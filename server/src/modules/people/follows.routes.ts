@@ -14,7 +14,7 @@ import { listFollows } from './people.service.ts';
 const tags = ['People'];
 
 /** A follow changes which of the followee's records the caller sees. */
-const followTags = [...tags, 'Meets', 'Posts'];
+const followTags = [...tags, 'Meets', 'Posts', 'Spots'];
 
 export const followRoutes = [
   defineRoute({

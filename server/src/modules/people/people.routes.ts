@@ -24,6 +24,7 @@ const blockTags = [
   'Posts',
   'Comments',
   'Clubs',
+  'Spots',
 ];
 
 export const peopleRoutes = [
