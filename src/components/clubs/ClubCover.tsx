@@ -1,18 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
-import { CLUB_COVERS, type ClubCoverDesign } from '../../theme/clubs';
+import { CLUB_COVERS } from '../../theme/feed';
+import { selectVariant } from '../../utils/variants';
 import { CarArtwork } from '../artwork/CarArtwork';
 import { Glow, VerticalFade } from '../artwork/Gradients';
-
-/** The last digits of a UUID are random, so they spread clubs evenly over the designs. */
-function getCoverDesign(clubId: string): ClubCoverDesign {
-  return CLUB_COVERS[parseInt(clubId.slice(-4), 16) % CLUB_COVERS.length] ?? CLUB_COVERS[0];
-}
 
 /** A drawn line-up of cars, the same for a club on every phone. */
 export function ClubCover({ clubId }: { clubId: string }) {
   const { colors } = useTheme();
-  const { backdrop, left, center, right } = getCoverDesign(clubId);
+  const { backdrop, left, center, right } = selectVariant(CLUB_COVERS, clubId);
   return (
     <View style={[styles.cover, { backgroundColor: backdrop }]} aria-hidden>
       <VerticalFade color={colors.mediaBackground} opacities={[0, 0.25, 0.8]} />

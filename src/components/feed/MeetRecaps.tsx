@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { usePostPagesInfiniteQuery, type PostSource } from '../../services/api/postLists';
+import { spacing } from '../../theme';
 import { Column, usePagedItems } from '../ui';
 import { PostCard } from './PostCard';
 import { SectionHeading } from './SectionHeading';
@@ -17,14 +19,18 @@ export function MeetRecaps({ meetId }: { meetId: string }) {
     return null;
   }
   return (
-    <Column gap="md" paddingHorizontal="lg">
+    <Column paddingHorizontal="lg" style={styles.section}>
       <SectionHeading
         title="Recaps"
         onSeeAll={posts.length > PREVIEW_POST_COUNT ? openAllRecaps : undefined}
       />
-      {posts.slice(0, PREVIEW_POST_COUNT).map(post => (
-        <PostCard key={post.id} post={{ ...post, meet: null }} />
-      ))}
+      <Column gap="md">
+        {posts.slice(0, PREVIEW_POST_COUNT).map(post => (
+          <PostCard key={post.id} post={{ ...post, meet: null }} />
+        ))}
+      </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginTop: spacing.md } });

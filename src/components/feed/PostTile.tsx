@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { Post } from '../../services/api/generated/endpoints';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
+import { POST_TILE_FILLS } from '../../theme/feed';
+import { selectVariant } from '../../utils/variants';
 import { VerticalFade } from '../artwork/Gradients';
 import { MediaImage } from '../media/MediaImage';
 import { Icon, PressableScale, Text } from '../ui';
@@ -22,7 +24,7 @@ export function PostTile({ post: { id, text, media } }: { post: Post }) {
       {firstItem?.type === 'image' ? (
         <MediaImage source={firstItem.url} isThumbnail />
       ) : (
-        <View style={styles.textTile}>
+        <View style={[styles.textTile, { backgroundColor: selectVariant(POST_TILE_FILLS, id) }]}>
           <VerticalFade color={colors.mediaBackground} opacities={[0, 0.5]} />
           <Icon
             name={firstItem ? 'play-circle' : 'chatbox-ellipses'}
@@ -49,7 +51,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     justifyContent: 'space-between',
     padding: spacing.sm,
-    backgroundColor: colors.primary,
   },
   albumMark: {
     position: 'absolute',

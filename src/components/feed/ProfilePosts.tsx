@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Post } from '../../services/api/generated/endpoints';
 import { usePostPagesInfiniteQuery, type PostSource } from '../../services/api/postLists';
@@ -67,7 +68,7 @@ export function ProfilePosts({ userId }: { userId: string }) {
   const posts = usePagedItems(query);
   const openAllPosts = (): void => navigation.navigate('Posts', { title: 'Posts', source });
 
-  function renderContent() {
+  function renderContent(): ReactElement {
     if (posts) {
       return posts.length > 0 ? <PostGrid posts={posts} /> : <EmptyPosts userId={userId} />;
     }
@@ -79,7 +80,7 @@ export function ProfilePosts({ userId }: { userId: string }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column>
       <SectionHeading title="Posts" onSeeAll={posts?.length ? openAllPosts : undefined} />
       {renderContent()}
     </Column>

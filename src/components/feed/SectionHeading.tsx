@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { size } from '../../theme';
 import { Button, Row, Text } from '../ui';
 
 export function SectionHeading({ title, onSeeAll }: { title: string; onSeeAll?(): void }) {
   return (
-    <Row justify="space-between" gap="sm">
+    <Row justify="space-between" gap="sm" style={styles.heading}>
       <Text role="heading" variant="section">
         {title}
       </Text>
@@ -18,3 +20,5 @@ export function SectionHeading({ title, onSeeAll }: { title: string; onSeeAll?()
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ heading: { minHeight: size.touchTarget } });

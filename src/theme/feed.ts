@@ -1,15 +1,25 @@
 import type { CarSummary } from '../services/api/generated/endpoints';
+import type { Variants } from '../utils/variants';
+
+/** Fills under the white text of a post without a photo. */
+export const POST_TILE_FILLS: Variants<string> = [
+  '#4F46E5',
+  '#0F766E',
+  '#7C3AED',
+  '#0369A1',
+  '#475569',
+];
 
 type CoverCar = Pick<CarSummary, 'bodyStyle' | 'paint'>;
 
-export interface ClubCoverDesign {
+interface ClubCoverDesign {
   backdrop: string;
   left: CoverCar;
   center: CoverCar;
   right: CoverCar;
 }
 
-export const CLUB_COVERS: [ClubCoverDesign, ...ClubCoverDesign[]] = [
+export const CLUB_COVERS: Variants<ClubCoverDesign> = [
   {
     backdrop: '#4338CA',
     left: { bodyStyle: 'wagon', paint: '#15803D' },
