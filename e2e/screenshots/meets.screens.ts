@@ -156,15 +156,15 @@ test('meet detail states', async ({ openDevice }) => {
   };
   const meet = await createMeet(host, { ...place, ...longNames });
   await createCar(viewer);
-  await host.api.post(`/meets/${meet.id}/check-in`, place);
-  await privateMember.api.post(`/meets/${meet.id}/check-in`, place);
 
   const device = await openDevice(viewer, { isLocationDenied: true });
   await device.openLink(`meets/${meet.id}`);
-  await device.getText('Private member').waitFor();
+  await device.getText('Nobody has checked in').waitFor();
   await captureScreen(device, 'meets-detail-denied');
 
-  await viewer.api.post(`/meets/${meet.id}/check-in`, place);
+  for (const { api } of [host, privateMember, viewer]) {
+    await api.post(`/meets/${meet.id}/check-in`, place);
+  }
   await host.api.patch(`/meets/${meet.id}`, { title: 'Speedway Reunion', placeName: 'Gate 14' });
   await device.getButton('Check out').waitFor();
   await captureScreen(device, 'meets-detail-checked-in');

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MapMeets } from '../../hooks/meets/useMapMeets';
-import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { selectMe } from '../../store/account/accountSlice';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Banner, Icon, OfflineBanner, Row, Text } from '../ui';
 
-function LocationBanner() {
+interface MapBannersProps {
+  mapMeets: MapMeets;
+  isLocationDenied: boolean;
+  onEnableLocation(): void;
+}
+
+function LocationBanner({ onEnableLocation }: Pick<MapBannersProps, 'onEnableLocation'>) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { permission, enableLocation } = useLocationWatch();
   const { homeCity, homeLocation } = useAppSelector(selectMe);
-  if (permission !== 'denied') {
-    return null;
-  }
   return (
     <Banner
       icon="location-outline"
@@ -25,7 +26,7 @@ function LocationBanner() {
       }
       actions={[
         { label: 'Set city', onPress: () => navigation.navigate('HomeCity') },
-        { label: 'Turn on', onPress: enableLocation },
+        { label: 'Turn on', onPress: onEnableLocation },
       ]}
       style={styles.banner}
     />
@@ -33,14 +34,14 @@ function LocationBanner() {
 }
 
 /** Says why the map may be incomplete or not centered on the user. */
-export function MapBanners({ mapMeets }: { mapMeets: MapMeets }) {
+export function MapBanners({ mapMeets, isLocationDenied, onEnableLocation }: MapBannersProps) {
   const styles = useStyles();
   const isOnline = useAppSelector(selectIsOnline);
   const { visibleMeets, isTruncated, error, refetch } = mapMeets;
   return (
     <>
       <OfflineBanner message="You're offline. Showing saved meets." />
-      <LocationBanner />
+      {isLocationDenied && <LocationBanner onEnableLocation={onEnableLocation} />}
       {isOnline && Boolean(error) && visibleMeets.length > 0 && (
         <Banner
           message="Couldn't update the map."

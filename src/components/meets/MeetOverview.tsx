@@ -4,6 +4,7 @@ import { useDistanceLabel } from '../../hooks/meets/useDistanceLabel';
 import { useServices } from '../../platform/services';
 import type { Meet } from '../../services/api/generated/endpoints';
 import { buildMapsUrl } from '../../services/meets/meetLinks';
+import { spacing } from '../../theme';
 import { MEET_TYPES } from '../../theme/meetTypes';
 import { formatNumber } from '../../utils/locale';
 import {
@@ -13,7 +14,7 @@ import {
   getMeetStatus,
 } from '../../utils/meetTime';
 import { joinDetails } from '../../utils/text';
-import { Avatar, Badge, Button, Column, ListRow, Row, Text, useToast } from '../ui';
+import { Avatar, Badge, Button, Column, IconCircle, ListRow, Row, Text, useToast } from '../ui';
 
 interface MeetOverviewProps {
   meet: Meet;
@@ -47,13 +48,22 @@ function PlaceRow({ meet }: { meet: Meet }) {
     links.openUrl(buildMapsUrl(meet)).catch(() => showToast("There's no maps app on this phone."));
   }
 
+  // Not a ListRow, which would cut off a long name, and with it the gate or level.
   return (
-    <ListRow
-      icon="location-outline"
-      title={meet.placeName}
-      subtitle={distanceLabel && `${distanceLabel} away`}
-      trailing={<Button variant="link" isCompact label="Open in Maps" onPress={openMaps} />}
-    />
+    <Row gap="md" style={styles.placeRow}>
+      <IconCircle name="location-outline" />
+      <Column flex>
+        <Text variant="bodyStrong" selectable>
+          {meet.placeName}
+        </Text>
+        {distanceLabel ? (
+          <Text variant="caption" color="textMuted">
+            {distanceLabel} away
+          </Text>
+        ) : null}
+      </Column>
+      <Button variant="link" isCompact label="Open in Maps" onPress={openMaps} />
+    </Row>
   );
 }
 
@@ -84,7 +94,7 @@ export function MeetOverview({ meet, nowMs }: MeetOverviewProps) {
           title={`Hosted by ${host.displayName}`}
           subtitle={joinDetails(
             `@${host.handle}`,
-            !isEnded && `${formatNumber(meet.rsvpCount)} going`,
+            !isEnded && meet.rsvpCount > 0 && `${formatNumber(meet.rsvpCount)} going`,
           )}
           onPress={() => navigation.navigate('UserProfile', { userId: host.id })}
         />
@@ -93,4 +103,7 @@ export function MeetOverview({ meet, nowMs }: MeetOverviewProps) {
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  badges: { flexWrap: 'wrap' },
+  placeRow: { paddingVertical: spacing.xs },
+});

@@ -30,7 +30,7 @@ export interface MapMeets {
   refetch(): void;
 }
 
-/** While a request is pending or after it failed, the meets come from the previous response. */
+/** While a request is pending or after it failed, the meets come from an earlier response. */
 export function useMapMeets(region: MapRegion, filters: MeetFilters, nowMs: number): MapMeets {
   const dispatch = useAppDispatch();
   const savedMeets = useAppSelector(selectMapMeets);
@@ -59,7 +59,9 @@ export function useMapMeets(region: MapRegion, filters: MeetFilters, nowMs: numb
   // Once per response: a count update also changes the data, and must not write to storage.
   useEffect(() => saveResponse(), [fulfilledTimeStamp]);
 
-  const items = data?.items ?? savedMeets;
+  // The previous response may be filtered, so it cannot replace a failed unfiltered one.
+  const response = error && !hasActiveFilter(filters) ? currentData : data;
+  const items = response?.items ?? savedMeets;
   const meets = useMemo(() => {
     const viewport = getViewport(region);
     const loadedMeets = items.filter(
@@ -74,7 +76,7 @@ export function useMapMeets(region: MapRegion, filters: MeetFilters, nowMs: numb
   return {
     ...meets,
     isLoading: !currentData && !error,
-    isTruncated: data?.isTruncated ?? false,
+    isTruncated: response?.isTruncated ?? false,
     error,
     refetch,
   };

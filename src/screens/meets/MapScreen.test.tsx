@@ -220,6 +220,18 @@ describe('filters', () => {
     expect(screen.getByLabelText(/^Pin:/)).toHaveAccessibleName(/Monday Night/);
   });
 
+  it('restores the saved meets when a filter is cleared offline', async () => {
+    const runtime = createMapRuntime([buildMeet(), mondayMeet]);
+    const { user } = await renderMap(runtime);
+    runtime.http.handlers['GET /meets'] = () => ({ items: [mondayMeet], isTruncated: false });
+    await user.press(screen.getByRole('radio', { name: 'Night' }));
+    delete runtime.http.handlers['GET /meets'];
+
+    await user.press(screen.getByRole('radio', { name: 'All' }));
+
+    expect(await screen.findByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+
   it('hides other days', async () => {
     const { user } = await renderMap(createMapRuntime([buildMeet(), mondayMeet]));
 

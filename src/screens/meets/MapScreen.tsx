@@ -11,6 +11,7 @@ import { MeetPins } from '../../components/meets/MeetPins';
 import { IconButton, Screen } from '../../components/ui';
 import { useMapCenter } from '../../hooks/meets/useMapCenter';
 import { useMapMeets } from '../../hooks/meets/useMapMeets';
+import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useNow } from '../../hooks/useNow';
 import type { MapHandle } from '../../platform/map';
 import { useServices } from '../../platform/services';
@@ -32,6 +33,7 @@ export function MapScreen() {
   const nowMs = useNow();
 
   const mapRef = useRef<MapHandle>(null);
+  const { permission, enableLocation } = useLocationWatch();
   const { initialRegion, recenterMap } = useMapCenter(mapRef);
   const [region, setRegion] = useState(initialRegion);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -66,7 +68,11 @@ export function MapScreen() {
         meets={mapMeets.visibleMeets.filter(meet => getMeetStatus(meet, nowMs) === 'live')}
       />
       <MapHeader {...controlProps} />
-      <MapBanners mapMeets={mapMeets} />
+      <MapBanners
+        mapMeets={mapMeets}
+        isLocationDenied={permission === 'denied'}
+        onEnableLocation={enableLocation}
+      />
       <IconButton
         variant="floating"
         icon="locate"
