@@ -33,14 +33,17 @@ export function MeetMarker({ type, presentCount, ...markerProps }: MeetMarkerPro
     >
       <View style={styles.marker}>
         <View style={isLive && styles.liveHalo}>
-          <View style={[styles.tip, isLive && styles.liveTip, { backgroundColor: fill }]} />
-          <View style={[styles.bubble, isLive && styles.liveBubble, { backgroundColor: fill }]}>
-            <Icon name={icon} size={17} color="onPrimary" />
-            {isLive && (
-              <Text variant="label" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
-                {formatPresence(presentCount)}
-              </Text>
-            )}
+          <View>
+            <View style={[styles.tip, styles.tipOutline]} />
+            <View style={[styles.bubble, isLive && styles.liveBubble, { backgroundColor: fill }]}>
+              <Icon name={icon} size={17} color="onPrimary" />
+              {isLive && (
+                <Text variant="label" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
+                  {formatPresence(presentCount)}
+                </Text>
+              )}
+            </View>
+            <View style={[styles.tip, styles.tipFill, { backgroundColor: fill }]} />
           </View>
         </View>
       </View>
@@ -68,16 +71,13 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     borderRadius: radius.round,
     backgroundColor: applyOpacity(colors.successFill, 0.4),
   },
-  tip: {
-    position: 'absolute',
-    bottom: -6,
-    alignSelf: 'center',
-    width: 16,
-    height: 16,
-    transform: [{ rotate: '45deg' }],
+  tip: { position: 'absolute', alignSelf: 'center', transform: [{ rotate: '45deg' }] },
+  tipOutline: {
+    bottom: -5,
+    width: 14,
+    height: 14,
     borderRadius: 3,
-    borderWidth: 2,
-    borderColor: colors.onPrimary,
+    backgroundColor: colors.onPrimary,
   },
-  liveTip: { bottom: -1 },
+  tipFill: { bottom: -3, width: 10, height: 10, borderRadius: 1 },
 }));

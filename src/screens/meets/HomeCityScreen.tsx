@@ -69,7 +69,7 @@ export function HomeCityScreen({ navigation }: RootStackScreenProps<'HomeCity'>)
             pickerTitle="Zoom in and tap your city"
             value={field.value}
             initialRegion={initialRegion}
-            spanDegrees={HOME_SPAN_DEGREES}
+            spanDegrees={HOME_SPAN_DEGREES / 2}
             height={280}
             error={fieldState.error?.message}
             renderMarker={coordinates => <HomeMarker coordinates={coordinates} />}

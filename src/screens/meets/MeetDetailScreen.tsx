@@ -63,7 +63,7 @@ export function MeetDetailScreen({ navigation, route }: RootStackScreenProps<'Me
           <MeetOverview meet={meet} nowMs={nowMs} />
           {!isEnded && (meet.isGoing || meet.isCheckedIn) && <MyCarRow meet={meet} />}
           <AttendeeSection meet={meet} nowMs={nowMs} />
-          <Column gap="lg" paddingHorizontal="lg">
+          <Column gap="lg" paddingHorizontal="lg" style={styles.description}>
             {meet.description ? (
               <Text color="textMuted" selectable>
                 {meet.description}
@@ -95,4 +95,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
+  description: { paddingBottom: spacing.xl },
 }));
