@@ -10,7 +10,7 @@ const REFETCH_INTERVAL_MS = 1500;
 
 const CHANGE_EVENTS = { 'check-ins': 'meet:checkin', rsvps: 'meet:presence' } as const;
 
-/** Refetches a list when it changes, at most once per `intervalMs`. The screen must hold the meet's room. */
+/** Refetches a list when it changes, about once per `intervalMs`. The screen must hold the meet's room. */
 export function useAttendeeUpdates(
   { meetId, list }: AttendeeListArg,
   intervalMs = REFETCH_INTERVAL_MS,
@@ -18,7 +18,7 @@ export function useAttendeeUpdates(
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
   const [isStale, setIsStale] = useState(false);
-  const [refetchedAtMs, setRefetchedAtMs] = useState(0);
+  const [nextRefetchAtMs, setNextRefetchAtMs] = useState(0);
 
   useServerEvent(CHANGE_EVENTS[list], event => {
     if (event.meetId === meetId) {
@@ -30,12 +30,13 @@ export function useAttendeeUpdates(
     if (!isStale || !isActive) {
       return undefined;
     }
-    const delayMs = Math.max(0, refetchedAtMs + intervalMs - Date.now());
+    const delayMs = Math.max(0, nextRefetchAtMs - Date.now());
     const timer = setTimeout(() => {
-      setRefetchedAtMs(Date.now());
+      // Every viewer gets the same events, so without jitter all would refetch at the same instant.
+      setNextRefetchAtMs(Date.now() + intervalMs * (0.75 + Math.random() / 2));
       setIsStale(false);
       dispatch(api.util.invalidateTags([getAttendeeListTag({ meetId, list })]));
     }, delayMs);
     return () => clearTimeout(timer);
-  }, [isStale, isActive, refetchedAtMs, intervalMs, meetId, list, dispatch]);
+  }, [isStale, isActive, nextRefetchAtMs, intervalMs, meetId, list, dispatch]);
 }
