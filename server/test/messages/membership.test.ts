@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createUser } from '../support/clients.ts';
+import { addClubMember, createClub } from '../support/clubs.ts';
 import { isMediaFileKept, uploadImage } from '../support/media.ts';
 import {
   createDirectFixture,
@@ -106,6 +107,31 @@ describe('a change of membership', () => {
     await member.delete(`/threads/${threadId}/members/${member.id}`).expect(204);
 
     expect((await member.get(`/threads/${threadId}/messages`)).status).toBe(404);
+  });
+});
+
+describe('a club chat', () => {
+  it('reaches an open socket only while its user is in the club', async () => {
+    const club = await createClub();
+    const user = await createUser();
+    const getReceivedMessages = await recordMessages(user);
+
+    await sendMessage(club.admin, club.threadId!, { text: 'Before' });
+    await addClubMember(club, user);
+    await sendMessage(club.admin, club.threadId!, { text: 'During' });
+    await user.delete(`/clubs/${club.id}/membership`);
+    await sendMessage(club.admin, club.threadId!, { text: 'After' });
+
+    expect(await getReceivedMessages()).toMatchObject([{ text: 'During' }]);
+  });
+
+  it('refuses a member who is added without joining the club', async () => {
+    const { admin, threadId } = await createClub();
+    const memberIds = [(await createUser()).id];
+
+    const response = await admin.post(`/threads/${threadId}/members`, { memberIds });
+
+    expect(response.body.code).toBe('thread_not_group');
   });
 });
 

@@ -1,11 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useDialogs, useToast } from '../../components/ui';
+import { useToast } from '../../components/ui';
 import type { LocalMedia } from '../../platform/media';
 import { longTextRule } from '../../services/formRules';
 import { useAppDispatch } from '../../store/hooks';
 import { draftChanged, selectDraft } from '../../store/messages/messagesSlice';
 import { queueAttachments, queueMessage } from '../../store/messages/outgoingMessages';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { useMediaPicker } from '../useMediaPicker';
 import { useRuntime } from '../useRuntime';
 
@@ -48,9 +48,7 @@ function useDraftText(threadId: string): [string, (text: string) => void] {
 /** A thread's draft. Its text is saved; attachments are temporary files, so leaving with one asks first. */
 export function useComposer(threadId: string): Composer {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const pickMedia = useMediaPicker();
-  const { confirmAction } = useDialogs();
   const { showToast } = useToast();
   const [text, changeText] = useDraftText(threadId);
   const [attachments, setAttachments] = useState<LocalMedia[]>([]);
@@ -60,17 +58,9 @@ export function useComposer(threadId: string): Composer {
   const canSend =
     parsedText.success && !isCopyingFiles && (parsedText.data !== '' || attachments.length > 0);
 
-  usePreventRemove(attachments.length > 0, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard attachments?',
-      message: "The photos and videos you picked haven't been sent.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useDiscardGuard(attachments.length > 0, {
+    title: 'Discard attachments?',
+    message: "The photos and videos you picked haven't been sent.",
   });
 
   async function sendDraft(): Promise<void> {
