@@ -84,7 +84,11 @@ test('an app that launches during a cruise shares its position from the Map tab'
 test("the control panel's convoy splits when a car drops back", async ({ openDevice }) => {
   const { page } = await openDevice(await createAccount());
   await page.setViewportSize({ width: 1200, height: 900 });
-  await page.goto('/');
+  // The preview's build contains the app's page, but not the frame around it.
+  for (const fileName of ['index.html', 'frame.css']) {
+    await page.route(`/${fileName}`, route => route.fulfill({ path: `dev/preview/${fileName}` }));
+  }
+  await page.goto('/index.html');
   const phone = page.frameLocator('iframe');
   await page.getByRole('button', { name: 'Invite me to a convoy' }).click();
   await phone.getByRole('button', { name: 'Join and share position' }).click();

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { io } from 'socket.io-client';
 import type { Cruise } from '../../src/services/api/generated/endpoints';
 import type { Account } from '../support/accounts';
@@ -42,14 +43,13 @@ async function addDriver({ inviteCode }: Cruise, displayName: string): Promise<A
 
 test('cruise tab and a past cruise', async ({ openDevice }) => {
   const device = await openDevice(await signInMainAccount());
-  const request = new Promise<() => void>(resolve => {
-    device.page.route('**/me/past-cruises', route => resolve(() => route.abort()), { times: 1 });
+  const pendingRoute = new Promise<Route>(resolve => {
+    device.page.route('**/me/past-cruises', resolve, { times: 1 });
   });
   await device.getTab('Cruise').click();
   await captureScreen(device, 'cruise-tab-loading');
 
-  const failRequest = await request;
-  failRequest();
+  await (await pendingRoute).abort();
   await device.getButton('Retry').scrollIntoViewIfNeeded();
   await captureScreen(device, 'cruise-tab-error');
 

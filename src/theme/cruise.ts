@@ -1,8 +1,10 @@
 import type { CruiseRole } from '../services/api/generated/endpoints';
+import { AVATAR_COLORS } from './palette';
 
 export const ROUTE_COLORS = { light: '#4F46E5', dark: '#818CF8' };
 
-/** Under the white initials of a member who has no live position. */
+// Fills under a member's white initials. An inactive member has no live position.
+export const [OWN_MEMBER_FILL, ...MEMBER_FILLS] = AVATAR_COLORS;
 export const INACTIVE_MEMBER_FILL = '#64748B';
 
 /** Dark on light in both themes, because some scanners cannot read an inverted code. */

@@ -1,32 +1,41 @@
 import { StyleSheet } from 'react-native';
 import type { ConvoyMember } from '../../services/cruise/convoy';
 import { radius } from '../../theme';
-import { INACTIVE_MEMBER_FILL } from '../../theme/cruise';
+import { INACTIVE_MEMBER_FILL, MEMBER_FILLS, OWN_MEMBER_FILL } from '../../theme/cruise';
 import { getInitials } from '../../utils/text';
-import { Avatar, Column, Text } from '../ui';
+import { Column, Text } from '../ui';
 
 export const CONVOY_AVATAR_SIZE = 32;
 
-/** Grey without a live position. It shows no photo, because Android draws a marker before one loads. */
-export function ConvoyAvatar({ member }: { member: ConvoyMember }) {
-  const { displayName } = member.user;
-  if (member.coordinates && !member.isSignalLost) {
-    return <Avatar name={displayName} size={CONVOY_AVATAR_SIZE} />;
+/** By join order, because Avatar's colors by name often repeat within a few cars. */
+function getMemberFill({
+  coordinates,
+  isSignalLost,
+  isMe,
+  joinIndex,
+}: ConvoyMember): string | undefined {
+  if (!coordinates || isSignalLost) {
+    return INACTIVE_MEMBER_FILL;
   }
+  return isMe ? OWN_MEMBER_FILL : MEMBER_FILLS[joinIndex % MEMBER_FILLS.length];
+}
+
+/** It shows no photo, because Android draws a marker before one loads. */
+export function ConvoyAvatar({ member }: { member: ConvoyMember }) {
   return (
-    <Column align="center" justify="center" style={styles.inactive} aria-hidden>
-      <Text variant="tiny" color="onPrimary" allowFontScaling={false}>
-        {getInitials(displayName)}
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.avatar, { backgroundColor: getMemberFill(member) }]}
+      aria-hidden
+    >
+      <Text variant="label" color="onPrimary" allowFontScaling={false}>
+        {getInitials(member.user.displayName)}
       </Text>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  inactive: {
-    width: CONVOY_AVATAR_SIZE,
-    height: CONVOY_AVATAR_SIZE,
-    borderRadius: radius.round,
-    backgroundColor: INACTIVE_MEMBER_FILL,
-  },
+  avatar: { width: CONVOY_AVATAR_SIZE, height: CONVOY_AVATAR_SIZE, borderRadius: radius.round },
 });

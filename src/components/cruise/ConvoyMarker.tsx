@@ -29,7 +29,7 @@ export function ConvoyMarker({ member }: { member: ConvoyMember }) {
         height={MARKER_HEIGHT}
         anchor="center"
         zIndex={Z_INDEXES[isMe ? 'me' : member.role]}
-        contentKey={`${member.user.displayName} ${member.role} ${isSignalLost}`}
+        contentKey={`${member.user.displayName} ${member.role} ${member.joinIndex} ${isSignalLost}`}
       >
         <Column flex align="center" justify="center">
           <View style={isMe && !isSignalLost && styles.halo}>

@@ -69,7 +69,7 @@ export function CruiseLobby({ cruise }: { cruise: Cruise }) {
           <Banner
             tone="accent"
             icon="flag-outline"
-            message="Tap a driver to make them the sweep, who drives last."
+            message="Tap a driver to make them the sweep."
           />
         )}
         <Card>

@@ -15,6 +15,7 @@ interface Notice {
   color: ColorName;
 }
 
+const MAX_FIGURE_SCALE = 1.2;
 const MUTED_COLORS = { fill: 'surfaceMuted', color: 'text' } as const;
 
 function getNotice(convoy: Convoy, isSocketConnected: boolean): Notice | undefined {
@@ -36,35 +37,33 @@ function getNotice(convoy: Convoy, isSocketConnected: boolean): Notice | undefin
   return message ? { message, icon: 'cellular-outline', ...MUTED_COLORS } : undefined;
 }
 
-function LargeFigure({
-  value,
-  suffix,
-  isAlert,
-}: {
-  value: string;
+interface LargeFigureProps {
+  /** Undefined if the figure is unknown. */
+  value?: string;
   suffix?: string;
   isAlert?: boolean;
-}) {
+}
+
+function LargeFigure({ value, suffix, isAlert }: LargeFigureProps) {
+  const valueColor = value === undefined ? 'textMuted' : 'text';
   return (
-    <Text
-      variant="figureLarge"
-      color={isAlert ? 'warning' : 'text'}
-      maxFontSizeMultiplier={1.2}
-      numberOfLines={1}
-      style={styles.figure}
-    >
-      {value}
-      {suffix ? (
-        <Text
-          variant="figure"
-          color={isAlert ? 'warning' : 'textMuted'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.suffix}
-        >
-          {` ${suffix}`}
-        </Text>
-      ) : null}
-    </Text>
+    <Row gap="sm" align="baseline">
+      <Text
+        variant="figureLarge"
+        color={isAlert ? 'warning' : valueColor}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        style={styles.figure}
+      >
+        {value ?? '—'}
+      </Text>
+      <Text
+        variant="figure"
+        color={isAlert ? 'warning' : 'textMuted'}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+      >
+        {suffix}
+      </Text>
+    </Row>
   );
 }
 
@@ -93,10 +92,7 @@ export function GapCard({ convoy }: { convoy: Convoy }) {
           <Text variant="overline" color="textMuted">
             Position
           </Text>
-          <LargeFigure
-            value={String(convoy.position ?? '—')}
-            suffix={`/ ${convoy.members.length}`}
-          />
+          <LargeFigure value={convoy.position?.toString()} suffix={`/ ${convoy.members.length}`} />
         </Column>
       </Row>
       {notice && (
@@ -116,13 +112,9 @@ export function GapCard({ convoy }: { convoy: Convoy }) {
   );
 }
 
-const FIGURE_LINE_HEIGHT = 68;
-
 const styles = StyleSheet.create({
   figures: { paddingHorizontal: 14, paddingTop: 14, paddingBottom: spacing.sm },
-  figure: { fontSize: 60, lineHeight: FIGURE_LINE_HEIGHT },
-  // A smaller line height in nested text would clip the whole line on Android.
-  suffix: { fontSize: 28, lineHeight: FIGURE_LINE_HEIGHT },
+  figure: { fontSize: 60, lineHeight: 68 },
   notice: { paddingHorizontal: 14, paddingVertical: spacing.sm },
   noticeText: { fontSize: 14 },
 });

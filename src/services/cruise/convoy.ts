@@ -17,6 +17,7 @@ export interface ConvoyMember extends CruiseMember {
   /** The first name, or the handle where two members share a first name. */
   name: string;
   isMe: boolean;
+  joinIndex: number;
   /** Null before the first position and while sharing is paused. */
   coordinates: Coordinates | null;
   positionAgeMs: number;
@@ -80,6 +81,7 @@ function buildMember(
     ...member,
     name: getFirstName(member),
     isMe,
+    joinIndex: input.cruise.members.indexOf(member),
     isPaused,
     coordinates: lat === null || lng === null ? null : { lat, lng },
     positionAgeMs,
