@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, Image, StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -6,12 +6,14 @@ import {
   fitContainer,
   Gallery,
   useImageResolution,
+  type GalleryRefType,
+  type PanGestureEvent,
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
 import { IconButton, Row, Text } from '../../components/ui';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { createThemedStyles, useTheme } from '../../theme';
+import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
 
 const DISMISS_DISTANCE = 100;
 const MAX_SCALE = 4;
@@ -46,6 +48,7 @@ export function PhotoViewerScreen({
   const { sources, index: initialIndex } = route.params;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   // A state, because the gallery reports a released pull on every frame of its animation.
   const [isDismissed, setIsDismissed] = useState(false);
@@ -63,10 +66,24 @@ export function PhotoViewerScreen({
     }
   }, []);
 
+  // The gallery recognizes a pull by its starting velocity. Without one, it reports a swipe or a pan.
+  function dismissUnlessZoomed(): void {
+    if (galleryRef.current?.getState().scale === 1) {
+      setIsDismissed(true);
+    }
+  }
+
+  function handlePanEnd({ translationX, translationY }: PanGestureEvent): void {
+    if (translationY > Math.max(DISMISS_DISTANCE, Math.abs(translationX))) {
+      dismissUnlessZoomed();
+    }
+  }
+
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <Gallery
+        ref={galleryRef}
         data={sources}
         initialIndex={initialIndex}
         maxScale={MAX_SCALE}
@@ -74,11 +91,13 @@ export function PhotoViewerScreen({
         renderItem={renderImage}
         onIndexChange={setIndex}
         onVerticalPull={handleVerticalPull}
+        onSwipe={direction => direction === 'down' && dismissUnlessZoomed()}
+        onPanEnd={handlePanEnd}
       />
       <Row justify="space-between" padding="lg" style={[styles.header, { top: insets.top }]}>
         <IconButton variant="overlay" icon="close" label="Close photo" onPress={goBack} />
         {sources.length > 1 && (
-          <Text variant="bodyStrong" color="onMedia">
+          <Text variant="label" color="onMedia" style={styles.counter}>
             {index + 1} of {sources.length}
           </Text>
         )}
@@ -89,5 +108,12 @@ export function PhotoViewerScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },
+  counter: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.scrim,
+  },
   header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 }));
