@@ -1,6 +1,8 @@
+import { act } from '@testing-library/react-native';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { renderScreen } from '../../dev/testing/renderScreen';
 import { Stack } from '../navigation/Stack';
+import { locationPermissionChanged } from '../store/deviceSlice';
 import { usePushMessages } from './usePushMessages';
 
 const EmptyScreen = () => null;
@@ -29,4 +31,15 @@ it.each([
   });
 
   expect(runtime.services.notifier.shownNotifications).toHaveLength(testCase.expectedCount);
+});
+
+it('asks for permission only after the location prompt is answered', async () => {
+  const runtime = createTestRuntime();
+  const requestPermission = jest.spyOn(runtime.services.notifier, 'requestPermission');
+  await renderScreen(FollowRequestsStack, runtime);
+  expect(requestPermission).not.toHaveBeenCalled();
+
+  await act(async () => runtime.store.dispatch(locationPermissionChanged('denied')));
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });

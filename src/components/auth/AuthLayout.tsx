@@ -6,7 +6,7 @@ import { Logo } from '../artwork/Logo';
 import { Row, Screen, Text } from '../ui';
 
 /** Keeps the submit button under the focused field above the keyboard. */
-const KEYBOARD_CLEARANCE = 190;
+const KEYBOARD_CLEARANCE = 220;
 
 export function AuthLayout({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();

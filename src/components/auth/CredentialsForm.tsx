@@ -10,7 +10,11 @@ import { useRegisterUserMutation, useSignInMutation } from '../../services/api/g
 import { emailRule, newPasswordRule } from '../../services/formRules';
 import { spacing } from '../../theme';
 import { Banner, Button, Column, FormTextField } from '../ui';
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from './credentialFields';
+import {
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+  PASSWORD_FIELD_PROPS,
+} from './credentialFields';
 
 export type AuthMode = 'signIn' | 'register';
 
@@ -52,10 +56,10 @@ export function CredentialsForm({ mode }: { mode: AuthMode }) {
       <FormTextField
         control={form.control}
         name="password"
-        {...PASSWORD_FIELD_PROPS}
+        {...(isRegistering ? NEW_PASSWORD_FIELD_PROPS : PASSWORD_FIELD_PROPS)}
+        label="Password"
         isLabelHidden
-        placeholder={isRegistering ? 'Password, 8 or more characters' : 'Password'}
-        autoComplete={isRegistering ? 'new-password' : 'current-password'}
+        placeholder="Password"
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />

@@ -28,7 +28,7 @@ function ProfileCarCard({ car, width, isWide }: ProfileCarCardProps) {
     >
       <CarImage car={car} height={Math.round(width * (isWide ? 0.5 : 0.6))} />
       <Column style={styles.caption}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant={isWide ? 'bodyStrong' : 'label'} numberOfLines={1}>
           {isWide ? formatCarTitle(car) : `${car.year} ${car.model}`}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
