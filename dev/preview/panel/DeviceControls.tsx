@@ -23,6 +23,11 @@ export function DeviceControls() {
         </button>
       ))}
       <SettingSwitch
+        name="isCameraDenied"
+        label="Camera permission refused"
+        onChange={() => window.location.reload()}
+      />
+      <SettingSwitch
         name="isLocationDenied"
         label="Location permission refused"
         onChange={() => window.location.reload()}

@@ -30,7 +30,7 @@ const SEED_STEPS: Record<string, SeedStep> = {
   posts: { run: seedPosts },
   messages: { run: seedMessages },
   cruises: { run: seedCruises },
-  spots: { run: seedSpots },
+  spots: { run: seedSpots, runsOnEveryStart: true },
 };
 
 export async function seedDatabase({ db, clock, config }: AppDependencies): Promise<void> {

@@ -18,6 +18,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Saves, then navigates. If it rejects, the error is shown and the draft is kept. */
   onSubmit(values: Output): void | Promise<void>;
+  /** False where the screen has its own useDiscardGuard. */
+  hasDiscardGuard?: boolean;
   headerActions?: ReactNode;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitVariant,
   form,
   onSubmit,
+  hasDiscardGuard = true,
   headerActions,
   children,
 }: FormScreenProps<Values, Output>) {
@@ -39,7 +42,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   );
   const [footerHeight, setFooterHeight] = useState(0);
 
-  useDiscardGuard(isDirty, {
+  useDiscardGuard(hasDiscardGuard && isDirty, {
     title: 'Discard changes?',
     message: "What you entered hasn't been saved.",
     isSavingRef: isSubmittingRef,
