@@ -24,7 +24,7 @@ export function ConversationMessage({ message }: { message: AssistantMessage }) 
     return <QuestionBubble text={message.text} />;
   }
   return (
-    <Column gap="sm" style={styles.reply}>
+    <Column gap="md" style={styles.reply}>
       <Row gap="sm">
         <IconCircle name="sparkles" size={ICON_SIZE} />
         <Text variant="overline" color="textMuted">
@@ -33,7 +33,7 @@ export function ConversationMessage({ message }: { message: AssistantMessage }) 
       </Row>
       <Text selectable>{message.text}</Text>
       {message.suggestions.length > 0 && (
-        <RowGroup>
+        <RowGroup title="Add to your wishlist">
           {message.suggestions.map(suggestion => (
             <SuggestionRow key={suggestion.id} carId={message.carId} suggestion={suggestion} />
           ))}

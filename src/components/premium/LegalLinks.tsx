@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { size } from '../../theme';
+import { size, spacing } from '../../theme';
 import { PressableScale, Row, Text } from '../ui';
 import { LEGAL_PAGES, type LegalPage } from './legalPages';
 
@@ -17,7 +17,7 @@ function LegalLink({ page }: { page: LegalPage }) {
 
 export function LegalLinks() {
   return (
-    <Row justify="center" gap="xs">
+    <Row justify="center">
       <LegalLink page="terms" />
       <Text variant="caption" color="textMuted" aria-hidden>
         ·
@@ -29,9 +29,8 @@ export function LegalLinks() {
 
 const styles = StyleSheet.create({
   link: {
-    minWidth: size.touchTarget,
     minHeight: size.touchTarget,
-    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
     justifyContent: 'center',
   },
 });

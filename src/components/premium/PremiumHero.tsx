@@ -21,8 +21,8 @@ const styles = StyleSheet.create({
   hero: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   glow: {
     position: 'absolute',
-    top: -80,
-    bottom: -110,
+    top: -52,
+    bottom: -96,
     left: -24,
     right: -24,
     pointerEvents: 'none',

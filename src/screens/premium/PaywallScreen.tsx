@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BenefitList } from '../../components/premium/BenefitList';
 import { BENEFITS } from '../../components/premium/benefits';
@@ -23,9 +23,13 @@ import { selectIsPremium } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 
+/** On a shorter screen the car would push the purchase button out of view. */
+const MIN_HERO_SCREEN_HEIGHT = 660;
+
 export function PaywallScreen({ navigation, route }: RootStackScreenProps<'Paywall'>) {
   const { benefit } = route.params;
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const isPremium = useAppSelector(selectIsPremium);
   const { planState, reloadPlan } = usePlan();
@@ -44,7 +48,7 @@ export function PaywallScreen({ navigation, route }: RootStackScreenProps<'Paywa
         <BackButton icon="close" />
       </View>
       <ScrollContent contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
-        <PremiumHero />
+        {height >= MIN_HERO_SCREEN_HEIGHT && <PremiumHero />}
         <Column gap="xs">
           <Text variant="overline" color="premium">
             Hoodpin Premium
