@@ -40,7 +40,7 @@ const spotFields = {
   lng: longitudeSchema,
 };
 
-export const spotInputSchema = z.object(spotFields).meta({ id: 'SpotInput' });
+export const spotInputSchema = z.object(spotFields);
 
 /** `isNewModel` is true if the spot added its model to the collection. */
 export const spotSchema = z
