@@ -7,7 +7,6 @@ import {
   generateTexts,
   PHOTO_PATH,
   sendMessages,
-  submitText,
   VIDEO_PATH,
 } from '../support/messages';
 import { captureScreen, signInMainAccount, test } from './capture';

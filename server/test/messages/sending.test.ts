@@ -155,10 +155,7 @@ describe('message history', () => {
 
       await sender.get(`/threads/${threadId}/messages`, { limit }).expect(200);
 
-      // The socket adapter sends its heartbeat through the same pool.
-      expect(
-        querySpy.mock.calls.filter(([sql]) => !String(sql).includes('pg_notify')),
-      ).toHaveLength(4);
+      expect(querySpy).toHaveBeenCalledTimes(4);
     },
   );
 

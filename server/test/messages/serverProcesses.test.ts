@@ -76,9 +76,7 @@ describe('several server processes', () => {
     }
 
     await expect.poll(() => receivedMessages).toHaveLength(200);
-    expect(
-      receivedMessages.toSorted((a, b) => a.sequence - b.sequence).map(({ text }) => text),
-    ).toEqual(expectedTexts);
+    expect(receivedMessages.map(({ text }) => text)).toEqual(expectedTexts);
     expect((await listAllMessages(recipient, threadId)).map(({ text }) => text)).toEqual(
       expectedTexts,
     );

@@ -8,6 +8,7 @@ import type { ThreadMessage } from '../../store/messages/messageSelectors';
 import { spacing } from '../../theme';
 import {
   Banner,
+  Column,
   EmptyState,
   ErrorState,
   KeyboardScreen,
@@ -41,7 +42,9 @@ function ConversationPlaceholder({ thread, history }: Omit<ConversationProps, 'm
   return history.error ? (
     <ErrorState error={history.error} onRetry={history.refreshMessages} />
   ) : (
-    <MessageSkeletons />
+    <Column flex justify="flex-end">
+      <MessageSkeletons />
+    </Column>
   );
 }
 

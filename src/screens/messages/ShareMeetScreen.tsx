@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { RecipientPicker } from '../../components/messages/RecipientPicker';
 import {
   ActionBar,
-  Column,
+  ComposerInput,
   Icon,
   IconButton,
   KeyboardScreen,
@@ -83,17 +83,15 @@ export function ShareMeetScreen({ navigation, route }: RootStackScreenProps<'Sha
             Only the host's followers can open this meet.
           </Text>
         )}
-        <Row gap="sm">
-          <Column flex>
-            <TextField
-              label="Note"
-              isLabelHidden
-              placeholder="Add a note"
-              maxLength={LIMITS.textLength}
-              value={note}
-              onChangeText={setNote}
-            />
-          </Column>
+        <Row gap="sm" align="flex-end">
+          <ComposerInput
+            label="Note"
+
+            placeholder="Add a note"
+            maxLength={LIMITS.textLength}
+            value={note}
+            onChangeText={setNote}
+          />
           <IconButton
             variant="primary"
             icon="arrow-up"
