@@ -44,10 +44,10 @@ export function PaywallScreen({ navigation, route }: RootStackScreenProps<'Paywa
 
   return (
     <Screen>
-      <View style={styles.closeButton}>
-        <BackButton icon="close" />
-      </View>
       <ScrollContent contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+        <View style={styles.closeButton}>
+          <BackButton icon="close" />
+        </View>
         {height >= MIN_HERO_SCREEN_HEIGHT && <PremiumHero />}
         <Column gap="xs">
           <Text variant="overline" color="premium">
@@ -86,7 +86,7 @@ export function PaywallScreen({ navigation, route }: RootStackScreenProps<'Paywa
 }
 
 const styles = StyleSheet.create({
-  closeButton: { position: 'absolute', top: spacing.sm, left: spacing.lg, zIndex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: 52 },
+  closeButton: { marginLeft: -spacing.sm, marginBottom: -spacing.xs, zIndex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   actions: { marginTop: 'auto' },
 });
