@@ -7,7 +7,7 @@ import { createRequestLogger } from './http/requestLogger.ts';
 import { createRouter } from './http/router.ts';
 import { LIMITS } from './limits.ts';
 import { importJwtKey } from './modules/auth/tokens.ts';
-import { startConvoyLoop } from './modules/cruises/convoyLoop.ts';
+import { runConvoyLoop } from './modules/cruises/convoyLoop.ts';
 import { PositionBuffer } from './modules/cruises/PositionBuffer.ts';
 import { clientEvents, routes } from './modules/index.ts';
 import { createMediaFileServer } from './modules/media/mediaFiles.ts';
@@ -40,9 +40,6 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   expressApp.use(handleError);
 
   acceptConnections(clientEvents, context);
-  httpServer.once('listening', () => {
-    const stopConvoyLoop = startConvoyLoop(context);
-    httpServer.once('close', stopConvoyLoop);
-  });
+  httpServer.once('listening', () => runConvoyLoop(context, httpServer));
   return { httpServer, context };
 }

@@ -1,3 +1,5 @@
+import type { Server } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { AppContext } from '../../context.ts';
 import { broadcastSnapshots } from './convoy.service.ts';
 import { listLocalCruiseIds } from './cruiseRooms.ts';
@@ -10,26 +12,22 @@ function getBroadcastPhase(cruiseId: string): number {
   return parseInt(cruiseId.slice(-1), 16) % TICKS_PER_BROADCAST;
 }
 
-/** Writes positions every 250 ms and broadcasts each cruise once a second. Returns a function that stops it. */
-export function startConvoyLoop(context: AppContext): () => void {
-  let phase = 0;
-  let isTickRunning = false;
-
-  async function runTick(): Promise<void> {
+async function runTick(context: AppContext, phase: number): Promise<void> {
+  try {
     await context.positionBuffer.flushPositions();
-    phase = (phase + 1) % TICKS_PER_BROADCAST;
     const cruiseIds = listLocalCruiseIds(context.io).filter(id => getBroadcastPhase(id) === phase);
     if (cruiseIds.length > 0) {
       await broadcastSnapshots(context, cruiseIds);
     }
+  } catch (error) {
+    context.logger.error({ err: error }, 'convoy tick failed');
   }
+}
 
-  const timer = setInterval(async () => {
-    if (!isTickRunning) {
-      isTickRunning = true;
-      await runTick().catch(error => context.logger.error({ err: error }, 'convoy tick failed'));
-      isTickRunning = false;
-    }
-  }, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
+/** Writes positions every 250 ms and broadcasts each cruise once a second, until `httpServer` closes. */
+export async function runConvoyLoop(context: AppContext, httpServer: Server): Promise<void> {
+  for (let phase = 0; httpServer.listening; phase = (phase + 1) % TICKS_PER_BROADCAST) {
+    // Ticks never overlap, and the one after a slow tick starts at once.
+    await Promise.all([runTick(context, phase), sleep(TICK_INTERVAL_MS)]);
+  }
 }
