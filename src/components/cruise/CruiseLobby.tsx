@@ -60,7 +60,7 @@ export function CruiseLobby({ cruise }: { cruise: Cruise }) {
           <Text role="heading" variant="heading">
             {cruise.name}
           </Text>
-          <Text color="textMuted">Positions are shared once the cruise starts.</Text>
+          <Text color="textMuted">Positions are shared after the start.</Text>
         </Column>
         <LocationPrompt />
         <InviteCard cruise={cruise} />

@@ -82,11 +82,7 @@ export function GapCard({ convoy }: { convoy: Convoy }) {
           <Text role="heading" variant="overline" color="textMuted" numberOfLines={1}>
             {label}
           </Text>
-          <LargeFigure
-            value={gap?.value ?? '—'}
-            suffix={gap?.unit}
-            isAlert={isSplitGap(gapMeters)}
-          />
+          <LargeFigure value={gap?.value} suffix={gap?.unit} isAlert={isSplitGap(gapMeters)} />
         </Column>
         <Column align="flex-end" accessible>
           <Text variant="overline" color="textMuted">

@@ -8,21 +8,20 @@ import { QR_COLORS } from '../../theme/cruise';
 import { buildAppLink } from '../../utils/appLinks';
 import { Button, Card, Column, Row, Text, useToast } from '../ui';
 
-const QR_WIDTH_RATIO = 0.29;
-const MAX_QR_SIZE = 140;
+const NARROW_WINDOW_WIDTH = 375;
 
 /** Memoized, because the live view renders every second and the QR code is a long SVG path. */
 export const InviteCard = memo(function InviteCardContent({ cruise }: { cruise: Cruise }) {
   const { links } = useServices();
   const { showError } = useToast();
-  const qrSize = Math.min(MAX_QR_SIZE, Math.round(useWindowDimensions().width * QR_WIDTH_RATIO));
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { name, inviteCode } = cruise;
   const link = buildAppLink(`join/${inviteCode}`);
 
   return (
     <Card>
-      <Row gap="md" padding="lg">
-        <Column flex gap="sm">
+      <Row gap="md" padding="lg" justify="space-between" style={styles.content}>
+        <Column gap="sm">
           <View>
             <Text variant="overline" color="textMuted">
               Invite code
@@ -30,9 +29,7 @@ export const InviteCard = memo(function InviteCardContent({ cruise }: { cruise: 
             <Text
               variant="figureLarge"
               selectable
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.code}
+              style={isNarrow ? styles.narrowCode : styles.code}
             >
               {inviteCode}
             </Text>
@@ -51,7 +48,7 @@ export const InviteCard = memo(function InviteCardContent({ cruise }: { cruise: 
           />
         </Column>
         <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
-          <QRCode value={link} size={qrSize} {...QR_COLORS} />
+          <QRCode value={link} size={isNarrow ? 92 : 112} {...QR_COLORS} />
         </View>
       </Row>
     </Card>
@@ -59,7 +56,10 @@ export const InviteCard = memo(function InviteCardContent({ cruise }: { cruise: 
 });
 
 const styles = StyleSheet.create({
+  // With wide letters or large text, the QR code moves down so that the code is never cut.
+  content: { flexWrap: 'wrap' },
   code: { letterSpacing: 2 },
+  narrowCode: { fontSize: 32, lineHeight: 40, letterSpacing: 1 },
   shareButton: { alignSelf: 'flex-start' },
   qrCode: {
     padding: spacing.md,

@@ -8,7 +8,7 @@ function PermissionRequest() {
   return permission === 'denied' ? (
     <Banner
       icon="location-outline"
-      message="Location is off, so the other drivers can't see where you are."
+      message="Location is off, so the other drivers can't see you."
       actions={[{ label: 'Turn on', onPress: enableLocation }]}
     />
   ) : null;

@@ -3,8 +3,9 @@ import { formatDate } from '../../utils/locale';
 import { formatDuration } from '../../utils/time';
 
 export function formatCruiseDate(startedAt: string): string {
-  const year = isThisYear(startedAt) ? undefined : 'numeric';
-  return formatDate(startedAt, { weekday: 'short', month: 'short', day: 'numeric', year });
+  return isThisYear(startedAt)
+    ? formatDate(startedAt, { weekday: 'short', month: 'short', day: 'numeric' })
+    : formatDate(startedAt, { month: 'short', day: 'numeric', year: 'numeric' });
 }
 
 export function formatCruiseDuration(startedAt: string, endedAt: string): string {
