@@ -44,7 +44,7 @@ export function MyCarRow({ meet }: { meet: Meet }) {
     <Card style={styles.card}>
       <ListRow
         leading={<CarThumbnail car={myCar} />}
-        title={meet.isCheckedIn ? "You're checked in" : "You're going"}
+        title={meet.isCheckedIn ? "You're here" : "You're going"}
         subtitle={myCar ? formatCarTitle(myCar) : 'Without a car'}
         trailing={
           cars.length > 0 && (
