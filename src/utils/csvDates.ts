@@ -1,5 +1,4 @@
-import { addDays, isExists } from 'date-fns';
-import { getCalendarDate } from './time';
+import { DAY_MS } from './time';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -18,7 +17,7 @@ const MONTH_PREFIXES = [
   'dec',
 ];
 /** Day 0 of the serial numbers that spreadsheets store for dates. */
-const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
+const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const TIME_SUFFIX = /(T|,?\s+)\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST = /^(\d{4})[-/.]\s?(\d{1,2})[-/.]\s?(\d{1,2})\.?$/;
@@ -26,17 +25,24 @@ const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.]\s?(\d{1,2})[-/.]\s?(\d{4}|\d{2})\.?$/;
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 
-/** A log has no future dates, so a two-digit year is the latest such year up to this one. */
+/** A log has no future dates, so a two-digit year beyond the next one is in the 1900s. */
 function expandYear(year: number): number {
   if (year >= 100) {
     return year;
   }
-  return year + (2000 + year <= new Date().getFullYear() ? 2000 : 1900);
+  return year + (2000 + year <= new Date().getUTCFullYear() + 1 ? 2000 : 1900);
+}
+
+function formatUtcDate(date: Date): string {
+  return date.toISOString().slice(0, 10);
 }
 
 function buildDate(year?: string, month?: string | number, day?: string): string | null {
-  const parts = [expandYear(Number(year)), Number(month) - 1, Number(day)] as const;
-  return isExists(...parts) ? getCalendarDate(new Date(...parts)) : null;
+  const monthIndex = Number(month) - 1;
+  const date = new Date(Date.UTC(expandYear(Number(year)), monthIndex, Number(day)));
+  // Date.UTC carries an impossible day or month over into the next unit.
+  const exists = date.getUTCMonth() === monthIndex && date.getUTCDate() === Number(day);
+  return exists ? formatUtcDate(date) : null;
 }
 
 /** Reads forms such as "May 1, 2026", "Friday, 1st May 2026" and "01-May-26". */
@@ -64,7 +70,7 @@ export function parseCsvDate(cell: string, order: DateOrder): string | null {
     return order === 'dayFirst' ? buildDate(year, second, first) : buildDate(year, first, second);
   }
   if (SERIAL_NUMBER.test(text)) {
-    return getCalendarDate(addDays(SPREADSHEET_EPOCH, parseInt(text, 10)));
+    return formatUtcDate(new Date(SPREADSHEET_EPOCH_MS + parseInt(text, 10) * DAY_MS));
   }
   return parseDateWithMonthName(text);
 }

@@ -99,9 +99,11 @@ function findHeader(text: string): {
   rowIndex: number;
   indexes: Map<CsvField, number>;
 } {
+  // Papa's own preview option still scans the whole text, which takes a second on Hermes.
+  const firstLines = text.split('\n', MAX_HEADER_ROW_NUMBER).join('\n');
   let header = { delimiter: ',', rowIndex: 0, indexes: new Map<CsvField, number>() };
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
+    const { data } = Papa.parse(firstLines, { delimiter });
     for (const [rowIndex, indexes] of data.map(findColumnIndexes).entries()) {
       if (indexes.size > header.indexes.size) {
         header = { delimiter, rowIndex, indexes };

@@ -3,7 +3,7 @@ declare module 'papaparse' {
   const Papa: {
     parse(
       text: string,
-      config: { delimiter: string; preview?: number },
+      config: { delimiter: string },
     ): { data: string[][]; errors: { row?: number }[] };
     unparse(rows: unknown[][], config: { delimiter: string; escapeFormulae: RegExp }): string;
   };

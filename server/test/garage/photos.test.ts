@@ -9,7 +9,7 @@ import {
   createPhoto,
 } from '../support/garage.ts';
 import { isMediaFileKept, uploadImage, uploadVideo } from '../support/media.ts';
-import { clock, db } from '../support/testServer.ts';
+import { db } from '../support/testServer.ts';
 
 const LATER = '2027-01-09T14:00:01.000Z';
 const LATEST = '2027-01-09T14:00:02.000Z';

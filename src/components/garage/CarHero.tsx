@@ -10,7 +10,7 @@ import { Text } from '../ui';
 import { PhotoPager } from './PhotoPager';
 
 /** Darkens a photo behind the status bar and behind the name. */
-const PHOTO_FADE_OPACITIES = [0.55, 0.1, 0, 0.05, 0.5, 0.95];
+const PHOTO_FADE_OPACITIES = [0.55, 0.1, 0, 0.15, 0.65, 0.95];
 
 interface CarHeroProps {
   car: Car;

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { VisibleWishItem, WishItem } from '../../services/api/generated/endpoints';
 import { deleteWithUndo, saveGarageRecord } from '../../store/garage/garageEdits';
+import { selectSyncStatus } from '../../store/garage/garageSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { MOD_CATEGORIES, WISH_PRIORITIES } from '../../theme/garage';
@@ -45,7 +46,6 @@ function WishItemActions({ item, onEdit }: { item: WishItem; onEdit(): void }) {
         label={`Options for ${item.name}`}
         onPress={openMenu}
       />
-      {item.source === 'assistant' && <Badge icon="sparkles" label="Assistant" />}
       <Button
         variant="secondary"
         isCompact
@@ -67,6 +67,7 @@ interface WishItemCardProps {
 export const WishItemCard = memo(({ item, impliedCurrency }: WishItemCardProps) => {
   const navigation = useNavigation();
   const ownItem = useAppSelector(state => state.garage.wishItems[item.id]);
+  const isSynced = useAppSelector(state => selectSyncStatus(state, item.id) === 'synced');
   const { estPriceCents: cents, currency } = item;
   const summary = (
     <PartSummary
@@ -75,7 +76,13 @@ export const WishItemCard = memo(({ item, impliedCurrency }: WishItemCardProps) 
       details={joinDetails(MOD_CATEGORIES[item.category].label, item.notes)}
       price={cents === null ? null : { cents, currency }}
       impliedCurrency={impliedCurrency}
-      badge={<SyncBadge recordId={item.id} />}
+      badge={
+        isSynced && item.source === 'assistant' ? (
+          <Badge icon="sparkles" label="Assistant" />
+        ) : (
+          <SyncBadge recordId={item.id} />
+        )
+      }
     />
   );
 
