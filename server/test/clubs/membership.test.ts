@@ -132,6 +132,15 @@ describe("a club's visibility", () => {
     );
   });
 
+  it('ends the membership of a user who blocks the admin', async () => {
+    const club = await createClub();
+    const member = await addClubMember(club);
+
+    await member.put(`/users/${club.admin.id}/block`);
+
+    expect((await getClub(club.admin, club.id)).memberCount).toBe(1);
+  });
+
   it('hides a blocked member from another member', async () => {
     const club = await createClub();
     const [viewer, blockedMember] = [await addClubMember(club), await addClubMember(club)];

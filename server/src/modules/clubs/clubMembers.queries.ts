@@ -69,3 +69,17 @@ export async function deleteClubMember(
 ): Promise<void> {
   await db.query('DELETE FROM club_members WHERE club_id = $1 AND user_id = $2', [clubId, userId]);
 }
+
+/** Each user's memberships and requests in the clubs that the other one administers. */
+export async function selectMembershipsBetween(
+  db: Queryable,
+  userIds: [string, string],
+): Promise<(ClubMemberKey & { adminId: string })[]> {
+  const { rows } = await db.query(
+    `SELECT club_id AS "clubId", user_id AS "userId", admin_id AS "adminId"
+     FROM club_members JOIN clubs ON clubs.id = club_id
+     WHERE user_id = ANY ($1) AND admin_id = ANY ($1) AND user_id <> admin_id`,
+    [userIds],
+  );
+  return rows;
+}

@@ -19,6 +19,7 @@ import {
   deleteClubMember,
   selectClubMembers,
   selectClubMemberStatus,
+  selectMembershipsBetween,
   upsertClubMember,
   type ClubMemberQuery,
 } from './clubMembers.queries.ts';
@@ -116,6 +117,16 @@ export async function removeClubMember(
     await removeClubThreadMember(transaction, clubId, userId);
   });
   await syncClubThreadRoom(context, clubId, userId);
+}
+
+/** A block hides a member from the admin, who could then never remove them. */
+export async function endBlockedMemberships(
+  context: AppContext,
+  userIds: [string, string],
+): Promise<void> {
+  for (const { adminId, ...key } of await selectMembershipsBetween(context.db, userIds)) {
+    await removeClubMember(context, adminId, key);
+  }
 }
 
 export async function transferAdminRole(

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import { endBlockedMemberships } from '../clubs/clubMembers.service.ts';
 import { separateBlockedUsers } from '../cruises/cruiseAccess.service.ts';
 import { revalidateMeetRooms } from '../meets/meetAccess.service.ts';
 import { upsertBlock, type BlockKey } from './blocks.queries.ts';
@@ -30,5 +31,6 @@ export async function blockUser(context: AppContext, key: BlockKey): Promise<voi
 
   await revalidateMeetRooms(context, blockerId);
   await revalidateMeetRooms(context, blockedId);
+  await endBlockedMemberships(context, [blockerId, blockedId]);
   await separateBlockedUsers(context, blockerId, blockedId);
 }
