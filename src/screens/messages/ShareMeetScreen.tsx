@@ -12,7 +12,6 @@ import {
   RowSkeletons,
   ScreenHeader,
   Text,
-  TextField,
   useToast,
 } from '../../components/ui';
 import { useSelection } from '../../hooks/messages/useSelection';
