@@ -5,13 +5,14 @@ import { FakeCamera, useFakeViewfinder } from '../fakes/FakeCamera';
 import { describeImage } from './browserMediaPicker';
 import { readSetting } from './settings';
 
-// The scene is a landscape image, so a blurred copy extends it to the portrait screen.
+// The scene is a landscape image, so its left edge, stretched and blurred, fills the portrait screen.
 const backdropStyle: CSSProperties = {
   position: 'absolute',
-  width: '100%',
-  height: '100%',
-  scale: 1.3,
-  filter: 'blur(32px)',
+  top: '-10%',
+  left: '-20%',
+  width: '1200%',
+  height: '120%',
+  filter: 'blur(24px)',
 };
 const sceneStyle: CSSProperties = {
   position: 'absolute',

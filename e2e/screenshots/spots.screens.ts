@@ -1,6 +1,13 @@
 import { createAccount } from '../support/accounts';
+import type { Device } from '../support/Device';
+import { expect } from '../support/fixtures';
 import { enterLegendarySpot, openCamera, saveLegendarySpot } from '../support/spots';
 import { captureScreen, signInMainAccount, test } from './capture';
+
+async function waitForPointsAnimation(device: Device): Promise<void> {
+  const animatedView = device.getText('Points').locator('..');
+  await expect(animatedView).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+}
 
 test('collection', async ({ openDevice }) => {
   const device = await openDevice(await signInMainAccount());
@@ -15,9 +22,9 @@ test('collection', async ({ openDevice }) => {
 
   await device.getButton('Back').click();
   await device.getOption('Missing').click();
-  await device.getButton('Tier').click();
+  await device.getButton('Filter by tier').click();
   await device.getText('Epic').last().click();
-  await device.getButton('Epic').waitFor();
+  await device.getButton('Tier: Epic').waitFor();
   await captureScreen(device, 'spots-collection-missing');
 
   await device.getButton(/^Alfa Romeo 8C/).click();
@@ -73,9 +80,6 @@ test('leaderboard states', async ({ openDevice }) => {
 
 test('new spot', async ({ openDevice }) => {
   const device = await openDevice(await createAccount());
-  // Reduced motion shows the result's final frame at once.
-  await device.page.emulateMedia({ reducedMotion: 'reduce' });
-  await device.restartApp();
   await openCamera(device);
   await captureScreen(device, 'spots-camera');
 
@@ -99,10 +103,12 @@ test('new spot', async ({ openDevice }) => {
 
   await device.getButton('Save spot').click();
   await device.getText('1 / 40').waitFor();
+  await waitForPointsAnimation(device);
   await captureScreen(device, 'spots-result');
 
   await device.getButton('Spot another').click();
   await saveLegendarySpot(device);
+  await waitForPointsAnimation(device);
   await captureScreen(device, 'spots-result-duplicate');
 });
 

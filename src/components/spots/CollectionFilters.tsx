@@ -3,7 +3,7 @@ import type { Rarity } from '../../services/api/generated/endpoints';
 import { RARITIES, RARITY_LABELS } from '../../services/spots/catalog';
 import type { CollectionFilter } from '../../services/spots/collection';
 import { spacing } from '../../theme';
-import { Chip, ChipGroup, Row, useDialogs, type ChipOption, type MenuItem } from '../ui';
+import { ChipGroup, IconButton, Row, useDialogs, type ChipOption, type MenuItem } from '../ui';
 
 const STATUS_OPTIONS: ChipOption<CollectionFilter['status']>[] = [
   { value: 'all', label: 'All' },
@@ -36,10 +36,10 @@ export function CollectionFilters({ filter, onChange }: CollectionFiltersProps) 
         value={filter.status}
         onChange={status => onChange({ ...filter, status })}
       />
-      <Chip
-        label={filter.rarity ? RARITY_LABELS[filter.rarity] : 'Tier'}
-        icon={filter.rarity ? 'diamond' : 'filter'}
-        iconColor={filter.rarity}
+      <IconButton
+        icon="filter"
+        label={filter.rarity ? `Tier: ${RARITY_LABELS[filter.rarity]}` : 'Filter by tier'}
+        variant={filter.rarity ? 'primary' : 'neutral'}
         onPress={() => showMenu('Filter by tier', [undefined, ...RARITIES].map(buildTierItem))}
       />
     </Row>

@@ -12,16 +12,23 @@ interface ModelCardProps {
   /** Defaults to the production years and the points. */
   subtitle?: string;
   action?: ReactNode;
+  aspectRatio?: number;
   /** The picture. */
   children: ReactNode;
 }
 
 /** A full-width picture of a model, framed in the color of its tier. */
-export function ModelCard({ model, subtitle, action, children }: ModelCardProps) {
+export function ModelCard({
+  model,
+  subtitle,
+  action,
+  aspectRatio = 16 / 9,
+  children,
+}: ModelCardProps) {
   const { colors } = useTheme();
   return (
     <Card style={[styles.card, { borderColor: colors[model.rarity] }]}>
-      <Column align="center" justify="center" style={styles.picture}>
+      <Column align="center" justify="center" style={[styles.picture, { aspectRatio }]}>
         {children}
       </Column>
       <Row gap="sm" padding="md">
@@ -42,6 +49,6 @@ export function ModelCard({ model, subtitle, action, children }: ModelCardProps)
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1.5 },
-  picture: { width: '100%', aspectRatio: 16 / 9 },
+  picture: { width: '100%' },
   name: { marginVertical: 2 },
 });

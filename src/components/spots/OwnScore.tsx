@@ -9,7 +9,7 @@ export function OwnScore({ rank, points }: LeaderboardScore) {
   return (
     <Row gap="md">
       {rank !== null && (
-        <Text variant="figureLarge" color="accent">
+        <Text variant={rank < 1000 ? 'figureLarge' : 'figure'} color="accent">
           {formatRank(rank)}
         </Text>
       )}

@@ -19,10 +19,7 @@ interface SpotDetailsFormProps {
   onSubmit(details: SpotDetails): Promise<void>;
 }
 
-function LocationStatus({ coordinates, isDenied, enableLocation }: SpotLocation) {
-  if (coordinates) {
-    return <SpotMap locations={[coordinates]} isExact height={112} />;
-  }
+function MissingLocationBanner({ isDenied, enableLocation }: SpotLocation) {
   return isDenied ? (
     <LocationDeniedBanner onEnable={enableLocation} />
   ) : (
@@ -58,6 +55,7 @@ export function SpotDetailsForm({
       onSubmit={submitDetails}
       hasDiscardGuard={false}
     >
+      {!location.coordinates && <MissingLocationBanner {...location} />}
       <ModelCard
         model={model}
         action={
@@ -81,7 +79,7 @@ export function SpotDetailsForm({
         keyboardType="number-pad"
         maxLength={4}
       />
-      <LocationStatus {...location} />
+      {location.coordinates && <SpotMap locations={[location.coordinates]} isExact height={112} />}
     </FormScreen>
   );
 }

@@ -8,8 +8,8 @@ import { Card, Column, Icon, Row, Text } from '../ui';
 
 const PIN_SIZE = 32;
 const AREA_SIZE = 72;
-/** Wide enough that coordinates rounded to 0.1° do not look like an address. */
-const APPROXIMATE_SPAN_DEGREES = 0.25;
+/** At this span, the area marker covers about the 0.1° to which coordinates are rounded. */
+const APPROXIMATE_SPAN_DEGREES = 0.2;
 
 interface SpotMapProps {
   locations: Coordinates[];

@@ -10,7 +10,7 @@ function describeOutcome(spot: Spot): { icon: IconName; title: string; message: 
       icon: 'time',
       title: 'No points this time',
       message:
-        'You spotted this model within 100 m of here in the last 24 hours. The photo is saved.',
+        'You spotted this model within 100 meters of here in the last 24 hours. The photo is saved.',
     };
   }
   return spot.isNewModel

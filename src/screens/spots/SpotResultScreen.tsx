@@ -39,7 +39,7 @@ export function SpotResultScreen({ route, navigation }: RootStackScreenProps<'Sp
       <ScrollContent>
         <PointsAward points={spot.pointsAwarded} rarity={model.rarity} />
         <SpotOutcome spot={spot} rarity={model.rarity} />
-        <ModelCard model={model} subtitle={`${spot.year} model`}>
+        <ModelCard model={model} aspectRatio={4 / 3} subtitle={`${spot.year} model`}>
           <Photo source={spot.photoUrl} style={StyleSheet.absoluteFill} />
         </ModelCard>
       </ScrollContent>
