@@ -13,6 +13,15 @@ type RouteInput<Level extends Access, Params, Query, Body> = {
   request: Request;
 } & (Level extends 'public' ? Partial<Caller> : Caller);
 
+/** A response body that SQL has already serialized. */
+export class JsonText {
+  constructor(private readonly json: string) {}
+
+  toString(): string {
+    return this.json;
+  }
+}
+
 /** One operation. Its schemas give the validation, the handler's types and the OpenAPI entry. */
 export interface Route<
   Level extends Access = Access,
@@ -40,7 +49,7 @@ export interface Route<
   handle(
     input: RouteInput<Level, Params, Query, Body>,
     context: AppContext,
-  ): Promise<NoInfer<Result>>;
+  ): Promise<NoInfer<Result> | JsonText>;
 }
 
 export function defineRoute<

@@ -4,7 +4,7 @@ import type { Caller } from '../modules/auth/auth.queries.ts';
 import { assertHandleClaimed, authenticateToken } from '../modules/auth/sessions.service.ts';
 import { parseInput } from './errors.ts';
 import { createRequestLimiter } from './rateLimit.ts';
-import { getSuccessStatus, type Route } from './route.ts';
+import { getSuccessStatus, JsonText, type Route } from './route.ts';
 
 export function createRouter(routes: Route[], context: AppContext): Router {
   const router = Router();
@@ -41,7 +41,12 @@ export function createRouter(routes: Route[], context: AppContext): Router {
         request,
       };
       const result = await route.handle(input, context);
-      response.status(getSuccessStatus(route)).json(result);
+      response.status(getSuccessStatus(route));
+      if (result instanceof JsonText) {
+        response.type('json').end(result.toString());
+      } else {
+        response.json(result);
+      }
     });
   }
   return router;

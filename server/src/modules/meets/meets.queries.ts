@@ -1,10 +1,6 @@
 import type { Queryable } from '../../db/pool.ts';
-import { getOnlyRow } from '../../db/results.ts';
 import { buildVisibilitySql } from '../../db/visibility.ts';
-import type { Meet, MeetSummary, ViewportMeets, ViewportQuery } from './meets.schemas.ts';
-
-const MAX_VIEWPORT_MEET_COUNT = 200;
-const CITY_SCALE_DEGREES = 2;
+import type { Meet, MeetSummary } from './meets.schemas.ts';
 
 export type MeetRow = Omit<MeetSummary, 'status' | 'isCancelled' | 'rsvpCount' | 'presentCount'> &
   Pick<Meet, 'description' | 'visibility'> & { repeatsWeekly?: boolean };
@@ -37,53 +33,6 @@ export function buildMeetSummaryColumnsSql(now: string): string {
     CASE WHEN meets.is_cancelled OR meets.end_at < ${now} THEN 'ended'
          WHEN meets.start_at <= ${now} THEN 'live'
          ELSE 'upcoming' END AS status`;
-}
-
-export async function selectViewportMeets(
-  db: Queryable,
-  viewerId: string,
-  viewport: ViewportQuery,
-  now: Date,
-): Promise<ViewportMeets> {
-  const crossesAntimeridian = viewport.west > viewport.east;
-  const isCityScale = !crossesAntimeridian && viewport.north - viewport.south <= CITY_SCALE_DEGREES;
-  const result = await db.query<{ meets: MeetSummary[] }>({
-    // A prepared statement's generic plan uses the index on (lat, lng), which is slow for a wide viewport.
-    name: isCityScale ? 'select_city_meets' : undefined,
-    // One JSON value costs this process less to parse than 200 rows.
-    text: `WITH soonest AS (
-             SELECT * FROM meets
-             WHERE status <> 'ended' AND end_at >= $2
-               AND lat BETWEEN $3 AND $4
-               AND (lng >= $5 ${crossesAntimeridian ? 'OR' : 'AND'} lng <= $6)
-               AND ($7::text IS NULL OR type = $7)
-               AND ($8::timestamptz IS NULL OR end_at > $8)
-               AND ($9::timestamptz IS NULL OR start_at < $9)
-               AND ${buildMeetVisibilitySql('$1')}
-             ORDER BY start_at, id
-             LIMIT $10
-           )
-           SELECT coalesce(json_agg(summary), '[]') AS meets
-           FROM (SELECT ${buildMeetSummaryColumnsSql('$2')}
-                 FROM soonest meets ORDER BY start_at, id) summary`,
-    values: [
-      viewerId,
-      now,
-      viewport.south,
-      viewport.north,
-      viewport.west,
-      viewport.east,
-      viewport.type,
-      viewport.endsAfter,
-      viewport.startsBefore,
-      MAX_VIEWPORT_MEET_COUNT + 1,
-    ],
-  });
-  const { meets } = getOnlyRow(result);
-  return {
-    items: meets.slice(0, MAX_VIEWPORT_MEET_COUNT),
-    isTruncated: meets.length > MAX_VIEWPORT_MEET_COUNT,
-  };
 }
 
 export async function selectVisibleMeet(

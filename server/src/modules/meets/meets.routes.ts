@@ -1,6 +1,5 @@
 import { defineRoute } from '../../http/route.ts';
 import { cancelMeet, createMeet, editMeet } from './hosting.service.ts';
-import { selectViewportMeets } from './meets.queries.ts';
 import {
   cancellationSchema,
   meetChangesSchema,
@@ -12,6 +11,7 @@ import {
 } from './meets.schemas.ts';
 import { getMeet } from './meets.service.ts';
 import { myMeetRoutes } from './myMeets.routes.ts';
+import { selectViewportMeets } from './viewport.queries.ts';
 
 const tags = ['Meets'];
 
