@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getUserRegion } from '../../hooks/meets/useMapCenter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { LIMITS } from '../../services/api/generated/limits';
 import { getEnclosingRegion, isLoopRoute } from '../../services/cruise/routeGeometry';
+import { getUserRegion } from '../../store/userRegion';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
 import type { Coordinates } from '../../utils/geo';
 import { UserLocationMarker } from '../map/UserLocationMarker';

@@ -11,7 +11,7 @@ import { useUpdateMeMutation } from '../../services/api/generated/endpoints';
 import { createNameRule } from '../../services/formRules';
 import { selectMe } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
-import { getUserRegion, HOME_SPAN_DEGREES } from '../../hooks/meets/useMapCenter';
+import { getUserRegion, HOME_SPAN_DEGREES } from '../../store/userRegion';
 
 const homeCitySchema = z.object({
   homeCity: createNameRule('Name your city.'),

@@ -16,7 +16,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { useMyMeetPagesInfiniteQuery, type MyMeetListArg } from '../../services/api/meetLists';
-import { getUserRegion } from '../../hooks/meets/useMapCenter';
+import { getUserRegion } from '../../store/userRegion';
 import { spacing } from '../../theme';
 
 const SEGMENTS: { value: MyMeetListArg['list']; label: string }[] = [
