@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import type { UserSummary } from '../../services/api/generated/endpoints';
-import { LIMITS } from '../../services/api/generated/limits';
 import {
   useFollowPagesInfiniteQuery,
   useUserSearchPagesInfiniteQuery,
@@ -23,8 +22,7 @@ interface ContactListProps {
 /** The people whom the user follows, or suggestions if there are none, under a search of all members. */
 export function ContactList({ header, renderContact }: ContactListProps) {
   const me = useAppSelector(selectMe);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, searchFieldProps } = useDebouncedSearch();
   const followingQuery = useFollowPagesInfiniteQuery({ userId: me.id, list: 'following' });
   const followsNobody = usePagedItems(followingQuery)?.length === 0;
   const usesSearch = search !== '' || followsNobody;
@@ -33,12 +31,7 @@ export function ContactList({ header, renderContact }: ContactListProps) {
   return (
     <>
       <Column paddingHorizontal="lg">
-        <SearchField
-          label="Search people"
-          maxLength={LIMITS.nameLength}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Search people" {...searchFieldProps} />
       </Column>
       <PagedList
         key={search}

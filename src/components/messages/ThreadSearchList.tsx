@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { ReactElement } from 'react';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import type { ThreadSummary } from '../../services/api/generated/endpoints';
-import { LIMITS } from '../../services/api/generated/limits';
 import { useThreadPagesInfiniteQuery } from '../../services/api/threadLists';
 import { useAppSelector } from '../../store/hooks';
 import { selectListedThreads } from '../../store/messages/messageSelectors';
@@ -15,21 +14,15 @@ interface ThreadSearchListProps {
 
 /** The user's threads, under a search of their names. */
 export function ThreadSearchList({ emptyState, renderThread }: ThreadSearchListProps) {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, searchFieldProps } = useDebouncedSearch();
   const query = useThreadPagesInfiniteQuery({ search });
   const hasThreads = useAppSelector(state => selectListedThreads(state).length > 0);
 
   return (
     <>
-      {(hasThreads || searchText !== '') && (
+      {(hasThreads || searchFieldProps.value !== '') && (
         <Column paddingHorizontal="lg">
-          <SearchField
-            label="Search chats"
-            maxLength={LIMITS.nameLength}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label="Search chats" {...searchFieldProps} />
         </Column>
       )}
       <PagedList

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClubRow } from '../../components/clubs/ClubRow';
 import { MyClubs } from '../../components/clubs/MyClubs';
@@ -14,11 +13,10 @@ import {
   SearchField,
   Text,
 } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { useClubSearchPagesInfiniteQuery } from '../../services/api/clubLists';
 import type { Club } from '../../services/api/generated/endpoints';
-import { LIMITS } from '../../services/api/generated/limits';
 import { spacing } from '../../theme';
 
 function ClubCard({ club }: { club: Club }) {
@@ -46,8 +44,7 @@ function BrowseHeader() {
 }
 
 export function ClubsScreen({ navigation }: RootStackScreenProps<'Clubs'>) {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, searchFieldProps } = useDebouncedSearch();
   const query = useClubSearchPagesInfiniteQuery({ search });
   const openClubForm = (): void => navigation.navigate('ClubForm', {});
 
@@ -61,12 +58,7 @@ export function ClubsScreen({ navigation }: RootStackScreenProps<'Clubs'>) {
       />
       <OfflineBanner />
       <Column paddingHorizontal="lg" style={styles.search}>
-        <SearchField
-          label="Search clubs"
-          maxLength={LIMITS.nameLength}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Search clubs" {...searchFieldProps} />
       </Column>
       <PagedList
         query={query}

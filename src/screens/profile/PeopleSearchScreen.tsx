@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FollowButton } from '../../components/profile/FollowButton';
 import { UserRow } from '../../components/profile/UserRow';
@@ -13,14 +12,12 @@ import {
   Text,
   usePagedItems,
 } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { LIMITS } from '../../services/api/generated/limits';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useUserSearchPagesInfiniteQuery } from '../../services/api/peopleLists';
 import { spacing } from '../../theme';
 
 export function PeopleSearchScreen() {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, searchFieldProps } = useDebouncedSearch();
   const query = useUserSearchPagesInfiniteQuery({ search });
   const resultCount = usePagedItems(query)?.length ?? 0;
 
@@ -29,12 +26,7 @@ export function PeopleSearchScreen() {
       <ScreenHeader title="Find people" />
       <OfflineBanner />
       <Column paddingHorizontal="lg">
-        <SearchField
-          label="Search by name or handle"
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={LIMITS.nameLength}
-        />
+        <SearchField label="Search by name or handle" {...searchFieldProps} />
       </Column>
       <PagedList
         query={query}
