@@ -2,7 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { badge: 8, field: 12, button: 14, card: 16, sheet: 24, round: 999 };
-export const size = { control: 52, touchTarget: 44, chip: 36 };
+export const size = { header: 60, control: 52, touchTarget: 44, chip: 36 };
 
 /** PostScript names, which iOS uses. The Android build names the font files after them. */
 export const fonts = {

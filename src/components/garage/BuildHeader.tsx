@@ -1,12 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Build } from '../../hooks/garage/useBuild';
 import { useCarMenu } from '../../hooks/garage/useCarMenu';
 import { createThemedStyles } from '../../theme';
 import { formatCarName } from '../../utils/carName';
-import { FloatingHeader, IconButton, ScreenHeader } from '../ui';
+import { FloatingHeader, IconButton, LightStatusBar, ScreenHeader } from '../ui';
 
 interface BuildHeaderProps {
   build: Build;
@@ -20,7 +20,6 @@ export function BuildHeader({ build, isSolid, children }: BuildHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const openMenu = useCarMenu(build);
   const { car, owner, photoUrlsById } = build;
   const hasPhotos = Boolean(photoUrlsById[car.id]?.length);
@@ -43,7 +42,7 @@ export function BuildHeader({ build, isSolid, children }: BuildHeaderProps) {
   }
   return (
     <>
-      {hasPhotos && isFocused && <StatusBar barStyle="light-content" />}
+      {hasPhotos && <LightStatusBar />}
       <FloatingHeader
         actions={
           <>

@@ -7,7 +7,6 @@ import { createThemedStyles, size, spacing, useTheme } from '../../theme';
 import { VerticalFade } from '../artwork/Gradients';
 import { FloatingHeader, IconButton, Text } from '../ui';
 
-const BAR_HEIGHT = 60;
 /** Scroll offsets: the bar is opaque before the content reaches it, and its title follows the heading. */
 const BAR_FADE_RANGE = [24, 72];
 const TITLE_FADE_RANGE = [120, 160];
@@ -77,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   title: {
-    height: BAR_HEIGHT,
+    height: size.header,
     justifyContent: 'center',
     paddingLeft: spacing.lg + size.touchTarget + spacing.md,
     paddingRight: spacing.lg + 2 * (size.touchTarget + spacing.sm),

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StatusBar } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createThemedStyles, spacing } from '../../theme';
 import { LiveryBanner } from '../premium/LiveryBanner';
-import { BackButton, Column, Row, Screen, Text } from '../ui';
+import { BackButton, Column, LightStatusBar, Row, Screen, Text } from '../ui';
 
 /** Below the status bar. */
 const BANNER_HEIGHT = 122;
@@ -32,14 +31,13 @@ export function ProfileLayout({
 }: ProfileLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const buttonVariant = isCollapsed ? 'neutral' : 'overlay';
 
   return (
     <Screen isFullBleed>
-      {isFocused && !isCollapsed && <StatusBar barStyle="light-content" />}
+      {!isCollapsed && <LightStatusBar />}
       <Row
         gap="sm"
         style={[

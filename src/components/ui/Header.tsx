@@ -88,7 +88,7 @@ export function FloatingHeader({ actions }: Pick<HeaderProps, 'actions'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  header: { minHeight: size.header, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   floatingHeader: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   actions: { minWidth: size.touchTarget },
 });

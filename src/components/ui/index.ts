@@ -16,6 +16,7 @@ export { Icon, IconCircle, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyboardScreen } from './KeyboardScreen';
 export { Column, Row } from './Layout';
+export { LightStatusBar } from './LightStatusBar';
 export { ListRow, RowGroup, SwitchRow } from './ListRow';
 export { LoadingScreen } from './LoadingScreen';
 export { OptionCards, type CardOption } from './OptionCards';

@@ -6,8 +6,8 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size } from '../../theme';
 
-const HEADER_HEIGHT = 60;
 const HERO_ASPECT_RATIO = 1.6;
 /** The car's name takes this much of the hero, and must not slide under the floating buttons. */
 const HERO_CAPTION_HEIGHT = 70;
@@ -38,7 +38,7 @@ export function useCollapsingHeader(): CollapsingHeader {
   const [isSolid, setIsSolid] = useState(false);
   const [hasPinnedTabs, setHasPinnedTabs] = useState(false);
   const heroHeight = insets.top + Math.round(width / HERO_ASPECT_RATIO);
-  const headerBottom = insets.top + HEADER_HEIGHT;
+  const headerBottom = insets.top + size.header;
   const pinOffset = Math.max(overviewHeight, heroHeight) - headerBottom;
 
   return {

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, Image, StatusBar, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -10,7 +10,7 @@ import {
   type PanGestureEvent,
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
-import { IconButton, Row, Text } from '../../components/ui';
+import { IconButton, LightStatusBar, Row, Text } from '../../components/ui';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
@@ -81,7 +81,7 @@ export function PhotoViewerScreen({
 
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
+      <LightStatusBar />
       <Gallery
         ref={galleryRef}
         data={sources}
