@@ -1,10 +1,5 @@
 import type { DocumentsService, PickedDocument } from '../../src/platform/documents';
 
-export function buildDocument(text: string): PickedDocument {
-  const bytes = new TextEncoder().encode(text);
-  return { name: 'mods.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
-}
-
 export class FakeDocuments implements DocumentsService {
   pickedDocument: PickedDocument | null = null;
   readonly savedFiles: { fileName: string; text: string }[] = [];

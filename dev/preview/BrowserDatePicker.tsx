@@ -5,7 +5,6 @@ import type { DatePickerProps } from '../../src/platform/datePicker';
 export function BrowserDatePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   isDark,
   accentColor,
@@ -27,7 +26,6 @@ export function BrowserDatePicker({
       type={mode}
       aria-label={`Pick a ${mode}`}
       defaultValue={format(value, pattern)}
-      min={minimumDate && format(minimumDate, pattern)}
       max={maximumDate && format(maximumDate, pattern)}
       style={style}
       onChange={event => {

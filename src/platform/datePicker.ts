@@ -1,7 +1,6 @@
 export interface DatePickerProps {
   mode: 'date' | 'time';
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   isDark: boolean;
   accentColor: string;

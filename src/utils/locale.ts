@@ -1,7 +1,4 @@
-const deviceOptions = new Intl.DateTimeFormat().resolvedOptions();
-
-export const DEVICE_LOCALE = deviceOptions.locale;
-export const DEVICE_TIME_ZONE = deviceOptions.timeZone;
+export const DEVICE_LOCALE = new Intl.DateTimeFormat().resolvedOptions().locale;
 
 // Constructing an Intl formatter is far slower than using one, so each is built once.
 const numberFormats = new Map<string, Intl.NumberFormat>();

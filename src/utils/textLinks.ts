@@ -1,7 +1,7 @@
 /** A link ends before whitespace, and before the punctuation of the sentence around it. */
 const LINK_PATTERN = /((?:https?|hoodpin):\/\/\S*[^\s.,;:!?)'"])/;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isLink: boolean;
 }

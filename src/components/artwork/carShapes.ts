@@ -4,7 +4,7 @@ import type { CarPartKind } from './carPartStyles';
 export type CarPart = [kind: CarPartKind, path: string];
 
 /** A side view on an 800 by 300 canvas. */
-export interface CarShape {
+interface CarShape {
   body: string;
   backgroundParts: CarPart[];
   /** Clipped to `body`. */

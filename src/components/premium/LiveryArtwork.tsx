@@ -5,7 +5,7 @@ import type { LiveryId } from '../../services/api/generated/endpoints';
 const CANVAS_WIDTH = 400;
 const CANVAS_HEIGHT = 200;
 
-export interface Livery {
+interface Livery {
   id: LiveryId | null;
   name: string;
   background: string;

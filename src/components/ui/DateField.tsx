@@ -11,16 +11,9 @@ import { Column } from './Layout';
 import { Sheet } from './Sheet';
 
 type DateFieldProps = FieldProps &
-  Pick<DatePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate' | 'onChange'>;
+  Pick<DatePickerProps, 'mode' | 'value' | 'maximumDate' | 'onChange'>;
 
-export function DateField({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onChange,
-  ...fieldProps
-}: DateFieldProps) {
+export function DateField({ mode, value, maximumDate, onChange, ...fieldProps }: DateFieldProps) {
   const { DatePicker } = useServices();
   const { isDark, colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -28,7 +21,6 @@ export function DateField({
   const pickerProps = {
     mode,
     value,
-    minimumDate,
     maximumDate,
     isDark,
     accentColor: colors.accent,

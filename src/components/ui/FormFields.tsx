@@ -4,7 +4,7 @@ import { Field, type FieldProps } from './Field';
 import { OptionCards, type CardOption } from './OptionCards';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface ControlledProps<Values extends FieldValues, Output> {
+interface ControlledProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -20,7 +20,6 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   onSubmit(values: Output): void | Promise<void>;
   /** False where the screen has its own useDiscardGuard. */
   hasDiscardGuard?: boolean;
-  headerActions?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,7 +31,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   onSubmit,
   hasDiscardGuard = true,
-  headerActions,
   children,
 }: FormScreenProps<Values, Output>) {
   const insets = useSafeAreaInsets();
@@ -50,7 +48,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   return (
     <Screen>
-      <ScreenHeader title={title} backIcon="close" actions={headerActions} />
+      <ScreenHeader title={title} backIcon="close" />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { typography, useTheme, type ColorName, type TextVariant } from '../../th
 
 export const MAX_FONT_SCALE = 1.6;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -3,7 +3,7 @@ import { isSplitGap, type Convoy } from './convoy';
 
 const REGROUPED_GAP_METERS = 1500;
 
-export type ConvoyAlert = Omit<LocalNotification, 'path'>;
+type ConvoyAlert = Omit<LocalNotification, 'path'>;
 
 /** Follows one cruise, and reports each split and each lost signal once. */
 export class ConvoyMonitor {

@@ -18,7 +18,7 @@ export interface GaugeReadout {
   warning?: string;
 }
 
-export type GaugeName = 'rpm' | 'speed' | 'boost' | 'coolant' | 'throttle' | 'battery';
+type GaugeName = 'rpm' | 'speed' | 'boost' | 'coolant' | 'throttle' | 'battery';
 
 interface Scale {
   unit: string;

@@ -5,7 +5,7 @@ import { selectIsPremium } from '../account/accountSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
 import type { RootState } from '../rootReducer';
 
-export type SyncStatus = 'synced' | 'pending' | 'failed';
+type SyncStatus = 'synced' | 'pending' | 'failed';
 
 const NO_PHOTOS: GaragePhoto[] = [];
 

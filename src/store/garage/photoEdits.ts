@@ -7,7 +7,7 @@ import { cancelUpload, keepMedia } from '../uploads/uploadMedia';
 import { deleteGarageRecord, deleteWithUndo, saveGarageRecords } from './garageEdits';
 import { selectPhotos } from './garageSelectors';
 
-export type PhotoParent = Pick<GaragePhoto, 'carId' | 'modId'>;
+type PhotoParent = Pick<GaragePhoto, 'carId' | 'modId'>;
 
 /** Appends picked photos to a car's gallery, or to a mod. They show at once and upload later. */
 export function addPhotos(

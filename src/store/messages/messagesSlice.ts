@@ -6,7 +6,7 @@ export const KEPT_MESSAGE_COUNT = 30;
 const KEPT_THREAD_COUNT = 20;
 
 /** The newest messages of a thread, in sequence order. */
-export interface History {
+interface History {
   messages: Message[];
   hasOlder: boolean;
 }
