@@ -34,7 +34,7 @@ test('map and a live meet', async ({ openDevice }) => {
   await scrollDown(device);
   await captureScreen(device, 'meets-detail-scrolled');
 
-  await device.getButton('See all').first().click();
+  await device.getButton('See all attendees').click();
   await device.getText('1991 Porsche 911').waitFor();
   await captureScreen(device, 'meets-attendees');
 

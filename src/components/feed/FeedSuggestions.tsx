@@ -4,8 +4,7 @@ import { useUserSearchPagesInfiniteQuery } from '../../services/api/peopleLists'
 import { ClubRow } from '../clubs/ClubRow';
 import { FollowButton } from '../profile/FollowButton';
 import { UserRow } from '../profile/UserRow';
-import { Column, RowGroup, usePagedItems } from '../ui';
-import { SectionHeading } from './SectionHeading';
+import { Column, RowGroup, SectionHeading, usePagedItems } from '../ui';
 
 const SUGGESTION_COUNT = 4;
 

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { usePostPagesInfiniteQuery, type PostSource } from '../../services/api/postLists';
 import { spacing } from '../../theme';
-import { Column, usePagedItems } from '../ui';
+import { Column, SectionHeading, usePagedItems } from '../ui';
 import { PostCard } from './PostCard';
-import { SectionHeading } from './SectionHeading';
 
 const PREVIEW_POST_COUNT = 2;
 

@@ -3,23 +3,9 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '../../services/api/generated/endpoints';
 import { spacing } from '../../theme';
-import { Card, Column, PagedList, RowSkeletons, Skeleton } from '../ui';
+import { Column, PagedList } from '../ui';
 import { PostCard } from './PostCard';
-
-export function PostSkeleton() {
-  return (
-    <Card>
-      <Column gap="md" padding="md">
-        <RowSkeletons count={1} />
-        <Skeleton height={14} width="85%" />
-      </Column>
-      <Skeleton height={200} borderRadius={0} />
-      <Column padding="md">
-        <Skeleton height={18} width={110} />
-      </Column>
-    </Card>
-  );
-}
+import { PostSkeleton } from './PostSkeleton';
 
 const listSkeleton = (
   <Column gap="md">

@@ -6,9 +6,16 @@ import { usePostPagesInfiniteQuery, type PostSource } from '../../services/api/p
 import { selectMe } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, radius } from '../../theme';
-import { Card, Column, EmptyState, ErrorState, Skeleton, usePagedItems } from '../ui';
+import {
+  Card,
+  Column,
+  EmptyState,
+  ErrorState,
+  SectionHeading,
+  Skeleton,
+  usePagedItems,
+} from '../ui';
 import { PostTile } from './PostTile';
-import { SectionHeading } from './SectionHeading';
 
 const GRID_INDEXES = [
   [0, 1, 2],

@@ -7,7 +7,7 @@ import { useAttendeePreviewQuery, type AttendeeListArg } from '../../services/ap
 import { radius, spacing } from '../../theme';
 import { getMeetStatus } from '../../utils/meetTime';
 import { formatAge } from '../../utils/time';
-import { Button, Column, EmptyState, ErrorState, Row, Skeleton, Text } from '../ui';
+import { Column, EmptyState, ErrorState, SectionHeading, Skeleton } from '../ui';
 import { AttendeeCard } from './AttendeeCard';
 import { AttendeeTabs, getEmptyListText, type AttendeeList } from './AttendeeTabs';
 
@@ -68,17 +68,11 @@ export function AttendeeSection({ meet, nowMs }: { meet: Meet; nowMs: number }) 
   return (
     <Column>
       <Column paddingHorizontal="lg">
-        <Row justify="space-between">
-          <Text role="heading" variant="section">
-            The lineup
-          </Text>
-          <Button
-            variant="link"
-            isCompact
-            label="See all"
-            onPress={() => navigation.navigate('MeetAttendees', { meetId: meet.id, list })}
-          />
-        </Row>
+        <SectionHeading
+          title="The lineup"
+          itemsName="attendees"
+          onSeeAll={() => navigation.navigate('MeetAttendees', { meetId: meet.id, list })}
+        />
         <AttendeeTabs meet={meet} isEnded={isEnded} value={list} onChange={setChosenList} />
       </Column>
       <AttendeeCarousel key={list} meetId={meet.id} list={list} isEnded={isEnded} nowMs={nowMs} />

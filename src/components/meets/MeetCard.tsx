@@ -1,44 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDistanceLabel } from '../../hooks/meets/useDistanceLabel';
 import type { MeetSummary } from '../../services/api/generated/endpoints';
-import { radius, size, useTheme } from '../../theme';
-import { MEET_TYPES } from '../../theme/meetTypes';
-import { formatDate, formatNumber } from '../../utils/locale';
-import { formatMeetTime, getMeetDayOffset, getMeetStatus } from '../../utils/meetTime';
+import { size } from '../../theme';
+import { formatNumber } from '../../utils/locale';
+import { formatMeetTime, getMeetStatus } from '../../utils/meetTime';
 import { joinDetails } from '../../utils/text';
 import { Badge, Card, Column, Icon, Row, Text } from '../ui';
+import { MeetDateTile } from './MeetDateTile';
 import { formatPresence } from './meetLabels';
 
 interface MeetCardProps {
   meet: MeetSummary;
   nowMs: number;
-}
-
-const DAYS_PER_WEEK = 7;
-
-/** Names the weekday within the coming week, and the month otherwise. */
-export function MeetDateTile({ meet, nowMs = Date.now() }: { meet: MeetSummary; nowMs?: number }) {
-  const { colors } = useTheme();
-  const { type, startAt, timeZone } = meet;
-  const isEnded = getMeetStatus(meet, nowMs) === 'ended';
-  const showsWeekday = !isEnded && getMeetDayOffset(meet, nowMs) < DAYS_PER_WEEK;
-  const color = isEnded ? 'textMuted' : 'onPrimary';
-  const backgroundColor = isEnded ? colors.surfaceMuted : MEET_TYPES[type].fill;
-  return (
-    <Column align="center" justify="center" style={[styles.dateTile, { backgroundColor }]}>
-      <Text variant="overline" color={color} allowFontScaling={false}>
-        {formatDate(
-          startAt,
-          showsWeekday ? { weekday: 'short', timeZone } : { month: 'short', timeZone },
-        )}
-      </Text>
-      <Text variant="figure" color={color} allowFontScaling={false} style={styles.day}>
-        {formatDate(startAt, { day: 'numeric', timeZone })}
-      </Text>
-    </Column>
-  );
 }
 
 function formatDetails({ meet, nowMs }: MeetCardProps, distanceLabel: string | undefined): string {
@@ -89,9 +63,4 @@ export const MeetCard = memo(({ children, ...props }: MeetCardProps & { children
       {children}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  dateTile: { width: size.control, height: size.control, borderRadius: radius.field },
-  day: { lineHeight: 26 },
 });

@@ -4,7 +4,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { formatNumber } from '../../utils/locale';
 import { formatMeetTime, getMeetStatus } from '../../utils/meetTime';
 import { joinDetails } from '../../utils/text';
-import { MeetDateTile } from '../meets/MeetCard';
+import { MeetDateTile } from '../meets/MeetDateTile';
 import { Column, IconCircle, PressableScale, Text } from '../ui';
 import type { BubbleProps } from './bubbleProps';
 

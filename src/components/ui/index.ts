@@ -24,6 +24,7 @@ export { PagedList, usePagedItems, type PagedQuery } from './PagedList';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { ActionBar, Screen, ScrollContent } from './Screen';
+export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { RowSkeletons, Skeleton } from './Skeleton';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ConversationMenu } from '../../components/assistant/ConversationMenu';
+import { ConversationMessageList } from '../../components/assistant/ConversationMessageList';
 import { ConversationSkeleton } from '../../components/assistant/ConversationSkeleton';
-import { MessageList } from '../../components/assistant/MessageList';
 import { QuestionComposer } from '../../components/assistant/QuestionComposer';
 import { StarterQuestions } from '../../components/assistant/StarterQuestions';
 import {
@@ -115,7 +115,11 @@ export function AssistantScreen({ navigation, route }: RootStackScreenProps<'Ass
       {isEmpty ? (
         <StarterQuestions car={car} onAsk={sendQuestion} />
       ) : (
-        <MessageList car={car} conversation={conversation} onEditQuestion={editQuestion} />
+        <ConversationMessageList
+          car={car}
+          conversation={conversation}
+          onEditQuestion={editQuestion}
+        />
       )}
       <ActionBar>
         {!isAvailable && <Banner message={PREMIUM_ERROR_MESSAGES.assistant_unavailable} />}

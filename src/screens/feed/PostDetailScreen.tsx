@@ -1,5 +1,5 @@
 import { PostDiscussion } from '../../components/feed/PostDiscussion';
-import { PostSkeleton } from '../../components/feed/PostList';
+import { PostSkeleton } from '../../components/feed/PostSkeleton';
 import { KeyboardScreen, LoadingScreen, OfflineBanner, ScreenHeader } from '../../components/ui';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/apiError';

@@ -9,14 +9,18 @@ import { CarArtwork } from '../artwork/CarArtwork';
 import { Button, Column, Text } from '../ui';
 import { ConversationMessage, OpenQuestionMessage } from './ConversationMessage';
 
-interface MessageListProps {
+interface ConversationMessageListProps {
   car: Car;
   conversation: Conversation;
   onEditQuestion(text: string): void;
 }
 
 /** Inverted, so that it starts at the newest message: its header is at the bottom. */
-export function MessageList({ car, conversation, onEditQuestion }: MessageListProps) {
+export function ConversationMessageList({
+  car,
+  conversation,
+  onEditQuestion,
+}: ConversationMessageListProps) {
   const { history, messages, openQuestion, askQuestion } = conversation;
   const listRef = useRef<FlashListRef<AssistantMessage>>(null);
 

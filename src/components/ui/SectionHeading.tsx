@@ -1,8 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { size } from '../../theme';
-import { Button, Row, Text } from '../ui';
+import { Button } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
 
-export function SectionHeading({ title, onSeeAll }: { title: string; onSeeAll?(): void }) {
+interface SectionHeadingProps {
+  title: string;
+  /** The plural that follows "See all" in the button's accessibility label. */
+  itemsName?: string;
+  onSeeAll?(): void;
+}
+
+export function SectionHeading({
+  title,
+  itemsName = title.toLowerCase(),
+  onSeeAll,
+}: SectionHeadingProps) {
   return (
     <Row justify="space-between" gap="sm" style={styles.heading}>
       <Text role="heading" variant="section">
@@ -13,7 +26,7 @@ export function SectionHeading({ title, onSeeAll }: { title: string; onSeeAll?()
           variant="link"
           isCompact
           label="See all"
-          aria-label={`See all ${title.toLowerCase()}`}
+          aria-label={`See all ${itemsName}`}
           onPress={onSeeAll}
         />
       )}
