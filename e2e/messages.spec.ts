@@ -13,7 +13,9 @@ import {
   VIDEO_PATH,
 } from './support/messages';
 
-test('check 11: a mod and a message that were made offline both sync', async ({ openDevice }) => {
+test('acceptance 11: a mod and a message that were made offline both sync', async ({
+  openDevice,
+}) => {
   const [sender, recipient] = await Promise.all([createAccount(), createAccount()]);
   const car = await createCar(sender);
   const thread = await createDirectThread(sender, recipient);
@@ -48,7 +50,7 @@ test('check 11: a mod and a message that were made offline both sync', async ({ 
     .toMatchObject([{ name: 'Short shifter' }]);
 });
 
-test('check 12: a 30 s video plays inline for the recipient, and a photo opens full screen', async ({
+test('acceptance 12: a 30 s video plays inline for the recipient, and a photo opens full screen', async ({
   openDevice,
 }) => {
   const [sender, recipient] = await Promise.all([createAccount(), createAccount()]);

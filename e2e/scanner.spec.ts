@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { connectAdapter, openScanner, unplugAdapter } from './support/scanner';
 
-test('acceptance check 9: the response "41 0C 1A F8" shows 1726 RPM', async ({ openDevice }) => {
+test('acceptance 9: the response "41 0C 1A F8" shows 1726 RPM', async ({ openDevice }) => {
   const device = await openScanner(openDevice);
   await device.page.evaluate(() => {
     window.previewServices.bluetooth.scriptedResponses['010C'] = '41 0C 1A F8\r\r>';
@@ -12,7 +12,7 @@ test('acceptance check 9: the response "41 0C 1A F8" shows 1726 RPM', async ({ o
   await expect(device.getText('1726')).toBeVisible();
 });
 
-test('acceptance check 10: P0301 is explained as a misfire, and is gone after clearing', async ({
+test('acceptance 10: P0301 is explained as a misfire, and is gone after clearing', async ({
   openDevice,
 }) => {
   const device = await openScanner(openDevice);

@@ -17,8 +17,8 @@ async function scrollDown({ page }: Device): Promise<void> {
   await page.mouse.wheel(0, 480);
 }
 
-/** A place of its own for each screen size, because both share one database. */
-function getTestPlace(lat: number): { lat: number; lng: number } {
+/** Separate coordinates for each screen size, because both share one database. */
+function getTestCoordinates(lat: number): { lat: number; lng: number } {
   return { lat, lng: -100 - test.info().project.use.viewport!.width / 20 };
 }
 
@@ -112,7 +112,7 @@ test('the home city and the offline map', async ({ openDevice }) => {
 
 test('map states', async ({ openDevice }) => {
   const account = await createAccount();
-  const place = getTestPlace(40);
+  const place = getTestCoordinates(40);
   const device = await openDevice(account);
   await device.setPosition(place);
   await device.page.route(VIEWPORT_URL, () => {});
@@ -148,7 +148,7 @@ test('meet detail states', async ({ openDevice }) => {
     await createAccount({ isPrivate: true }),
     await createAccount(),
   ];
-  const place = getTestPlace(36);
+  const place = getTestCoordinates(36);
   const longNames: Partial<Meet> = {
     title: 'The Greater Southwest Air-Cooled, Rotary and Anything-With-Pop-Ups Reunion',
     placeName: 'The overflow lot behind the old speedway grandstand, gate 14',

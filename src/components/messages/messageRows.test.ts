@@ -1,5 +1,4 @@
-import { buildMessage } from '../../../dev/testing/fixtures/messages';
-import { buildMe } from '../../../dev/testing/fixtures/users';
+import { buildMe, buildMessage } from '../../../dev/testing/fixtures';
 import type { ThreadMessage } from '../../store/messages/messageSelectors';
 import { buildMessageRows } from './messageRows';
 

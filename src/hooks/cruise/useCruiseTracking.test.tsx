@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { createTestRuntime, type TestRuntime } from '../../../dev/testing/createTestRuntime';
-import { buildCruise, buildSnapshot } from '../../../dev/testing/fixtures/cruises';
+import { buildCruise, buildSnapshot } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { Cruise } from '../../services/api/generated/endpoints';
 import { sharingChanged } from '../../store/cruise/cruiseSlice';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { buildClub } from '../../../dev/testing/fixtures/feed';
+import { buildClub } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { Club } from '../../services/api/generated/endpoints';
 import { ClubDetailScreen } from './ClubDetailScreen';

@@ -5,7 +5,7 @@ import {
   buildSnapshot,
   LOST_SIGNAL,
   type PositionOverrides,
-} from '../../../dev/testing/fixtures/cruises';
+} from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { Cruise } from '../../services/api/generated/endpoints';
 import { snapshotReceived } from '../../store/cruise/convoySlice';

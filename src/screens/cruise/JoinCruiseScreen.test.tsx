@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal, type RequestHandlers } from '../../../dev/testing/FakeHttpClient';
-import { buildUserSummary } from '../../../dev/testing/fixtures';
-import { buildCruise } from '../../../dev/testing/fixtures/cruises';
+import { buildCruise, buildUserSummary } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { JoinCruiseScreen } from './JoinCruiseScreen';
 

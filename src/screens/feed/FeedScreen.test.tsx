@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import type { RequestHandlers } from '../../../dev/testing/FakeHttpClient';
-import { buildClub, buildPost, buildPostPhoto } from '../../../dev/testing/fixtures/feed';
+import { buildClub, buildPost, buildPostPhoto } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { Post } from '../../services/api/generated/endpoints';
 import { FeedScreen } from './FeedScreen';

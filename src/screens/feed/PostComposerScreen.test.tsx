@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildLocalMedia } from '../../../dev/fakes/fakeMedia';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal } from '../../../dev/testing/FakeHttpClient';
-import { buildMe } from '../../../dev/testing/fixtures';
-import { buildClub, buildPost, buildPostPhoto } from '../../../dev/testing/fixtures/feed';
+import { buildClub, buildMe, buildPost, buildPostPhoto } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { PostComposerScreen } from './PostComposerScreen';
 

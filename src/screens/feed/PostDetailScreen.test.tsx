@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal, type RequestHandlers } from '../../../dev/testing/FakeHttpClient';
-import { buildComment, buildPost } from '../../../dev/testing/fixtures/feed';
+import { buildComment, buildPost } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { postListsApi } from '../../services/api/postLists';
 import { PostDetailScreen } from './PostDetailScreen';

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { buildMeet, buildUserSummary } from '../../../dev/testing/fixtures';
-import { buildThread } from '../../../dev/testing/fixtures/messages';
+import { buildMeet, buildThread, buildUserSummary } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { selectUnsentMessages } from '../../store/messages/outgoingMessages';
 import { ShareMeetScreen } from './ShareMeetScreen';

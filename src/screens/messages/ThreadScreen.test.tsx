@@ -6,8 +6,8 @@ import {
   buildMessagePage,
   buildMessages,
   buildThread,
-} from '../../../dev/testing/fixtures/messages';
-import { buildUserSummary } from '../../../dev/testing/fixtures/users';
+  buildUserSummary,
+} from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { useMessageSync } from '../../hooks/messages/useMessageSync';
 import type { RootStackScreenProps } from '../../navigation/types';
@@ -60,12 +60,19 @@ it('sends a refused message again on Retry', async () => {
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });
 
-it('keeps a text of 5,001 characters in the field, and names the limit', async () => {
+it('names the limit for a text of 5,001 characters', async () => {
   await renderThread(createThreadRuntime());
 
   fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(5001));
 
   expect(screen.getByText('Use 5,000 characters or fewer.')).toBeOnTheScreen();
+});
+
+it('disables Send for a text of 5,001 characters', async () => {
+  await renderThread(createThreadRuntime());
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(5001));
+
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 

@@ -3,7 +3,7 @@ import {
   buildTestConvoy,
   LOST_SIGNAL,
   type PositionOverrides,
-} from '../../../dev/testing/fixtures/cruises';
+} from '../../../dev/testing/fixtures';
 import { ConvoyMonitor } from './ConvoyMonitor';
 
 function listAlertTitles(snapshots: PositionOverrides[]): string[] {

@@ -4,7 +4,7 @@ import {
   buildSnapshot,
   buildTestConvoy,
   LOST_SIGNAL,
-} from '../../../dev/testing/fixtures/cruises';
+} from '../../../dev/testing/fixtures';
 
 it("orders the members as the server's snapshot does", () => {
   const snapshot = buildSnapshot();

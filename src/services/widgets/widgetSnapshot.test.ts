@@ -1,10 +1,12 @@
-import { buildCar, buildMeet, buildMod } from '../../../dev/testing/fixtures';
 import {
+  buildCar,
+  buildMeet,
+  buildMod,
   buildSnapshot,
   buildTestConvoy,
   LOST_SIGNAL,
   type PositionOverrides,
-} from '../../../dev/testing/fixtures/cruises';
+} from '../../../dev/testing/fixtures';
 import {
   buildFeaturedCar,
   buildNearbyMeets,

@@ -1,10 +1,6 @@
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal } from '../../../dev/testing/FakeHttpClient';
-import {
-  buildMessage,
-  buildMessagePage,
-  buildMessages,
-} from '../../../dev/testing/fixtures/messages';
+import { buildMessage, buildMessagePage, buildMessages } from '../../../dev/testing/fixtures';
 import { api, type Message } from '../../services/api/generated/endpoints';
 import { loadOlderMessages, refreshHistory } from './messageHistory';
 import {

@@ -1,8 +1,7 @@
 import { buildLocalMedia } from '../../../dev/fakes/fakeMedia';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal } from '../../../dev/testing/FakeHttpClient';
-import { buildMessage } from '../../../dev/testing/fixtures/messages';
-import { buildUserSummary } from '../../../dev/testing/fixtures/users';
+import { buildMessage, buildUserSummary } from '../../../dev/testing/fixtures';
 import type { Message } from '../../services/api/generated/endpoints';
 import type { ClientEvents } from '../../services/realtime/realtimeClient';
 import { startOutboxProcessor } from '../outbox/outboxProcessor';
