@@ -1,4 +1,8 @@
+import { FakeAppleSignIn } from './FakeAppleSignIn';
+import { FakeBackground } from './FakeBackground';
 import { FakeBilling } from './FakeBilling';
+import { FakeBluetooth } from './FakeBluetooth';
+import { FakeCamera } from './FakeCamera';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
@@ -6,11 +10,6 @@ import { FakeFileStorage, FakeMediaPicker } from './fakeMedia';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePush } from './FakePush';
 import { createFakeSecrets, createFakeStorage } from './fakeStorage';
-import { FakeAppleSignIn } from './FakeAppleSignIn';
-import { FakeBackground } from './FakeBackground';
-import { FakeBluetooth } from './FakeBluetooth';
-import { FakeCamera } from './FakeCamera';
-import { FakeDocuments } from './FakeDocuments';
 import { FakeWidgets } from './FakeWidgets';
 
 /** The stand-ins that Jest and the preview share. Each adds its own views. */
@@ -21,7 +20,7 @@ export function createFakeDevice(storageEntries: Record<string, string>) {
     background: new FakeBackground(),
     bluetooth: new FakeBluetooth(),
     camera: new FakeCamera(),
-    documents: new FakeDocuments(),
+    documents: { pickDocument: async () => null, saveCsv: async () => true },
     connectivity: new FakeConnectivity(),
     crashReporter: { reportError: (error: unknown) => console.error(error) },
     files: new FakeFileStorage(),

@@ -2,16 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Route } from '@playwright/test';
 import type { Post } from '../../src/services/api/generated/endpoints';
 import { createAccount } from '../support/accounts';
-import type { Device } from '../support/Device';
 import { attachPostPhotos } from '../support/feed';
 import { captureScreen, signInMainAccount, test } from './capture';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh of the North Shore Touring Society';
 
-async function scrollDown({ page }: Device, distance: number): Promise<void> {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, distance);
-}
+const SCROLL_POINTER = { x: 160, y: 300 };
 
 test('feed and post detail', async ({ openDevice }) => {
   const device = await openDevice(await signInMainAccount());
@@ -27,7 +23,7 @@ test('feed and post detail', async ({ openDevice }) => {
   await device.setOnline(false);
   await device.getField('Comment').fill('Which spring rates did you go with?');
   await device.getButton('Send comment').click();
-  await scrollDown(device, 1000);
+  await device.scrollContent(1000, SCROLL_POINTER);
   await captureScreen(device, 'feed-comment-failed');
 });
 
@@ -39,7 +35,7 @@ test('feed offline', async ({ openDevice }) => {
   await device.restartApp();
   await device.getTab('Feed').click();
   await device.getText(/^Coilovers are in/).waitFor();
-  await scrollDown(device, 470);
+  await device.scrollContent(470, SCROLL_POINTER);
   await captureScreen(device, 'feed-offline');
 });
 
@@ -75,7 +71,7 @@ test('feed states', async ({ openDevice }) => {
   await device.getText('Builders to follow').waitFor();
   await captureScreen(device, 'feed-empty');
 
-  await scrollDown(device, 1000);
+  await device.scrollContent(1000, SCROLL_POINTER);
   await captureScreen(device, 'feed-suggestions');
 
   await device.openLink(`posts/${randomUUID()}`);

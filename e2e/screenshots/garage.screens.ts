@@ -1,6 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { createAccount, signInAccount } from '../support/accounts';
-import type { Device } from '../support/Device';
 import {
   addPhotos,
   chooseCsv,
@@ -18,10 +17,7 @@ const IMPORT_CSV = `Date,Part,Category,Cost,Odometer
 7/4/2026,Front lip,Exterior,ask Dave,
 8/8/2026,Brake pads,Brakes,189,43950`;
 
-async function scrollDown({ page }: Device, distance: number): Promise<void> {
-  await page.mouse.move(160, 380);
-  await page.mouse.wheel(0, distance);
-}
+const SCROLL_POINTER = { x: 160, y: 380 };
 
 test('the log, spending and a mod', async ({ openDevice }) => {
   const device = await openDevice(await signInMainAccount());
@@ -33,11 +29,11 @@ test('the log, spending and a mod', async ({ openDevice }) => {
   await captureScreen(device, 'garage-car');
   await device.getButton(/^Invested/).click();
   await captureScreen(device, 'garage-spending');
-  await scrollDown(device, 2000);
+  await device.scrollContent(2000, SCROLL_POINTER);
   await captureScreen(device, 'garage-spending-months');
   await device.getButton('Back').click();
 
-  await scrollDown(device, 620);
+  await device.scrollContent(620, SCROLL_POINTER);
   await captureScreen(device, 'garage-log');
   await device.getButton('Search and filter').click();
   await device.getOption('Suspension').click();
@@ -67,7 +63,7 @@ test('the wishlist and photos while offline', async ({ openDevice }) => {
   await device.getButton('Car options').click();
   await captureScreen(device, 'garage-menu');
   await device.getButton('Dismiss').click();
-  await scrollDown(device, -2000);
+  await device.scrollContent(-2000, SCROLL_POINTER);
   await device.getButton('Photos').click();
   await addPhotos(device, ['sedan-blue-wheel']);
   await device.getText('Pending').waitFor();

@@ -12,10 +12,7 @@ function getHeading(device: Device, name: string): Locator {
   return device.page.getByRole('heading', { name, exact: true });
 }
 
-async function scrollDown({ page }: Device): Promise<void> {
-  await page.mouse.move(8, 260);
-  await page.mouse.wheel(0, 480);
-}
+const SCROLL_POINTER = { x: 8, y: 260 };
 
 /** Separate coordinates for each screen size, because both share one database. */
 function getTestCoordinates(lat: number): { lat: number; lng: number } {
@@ -31,7 +28,7 @@ test('map and a live meet', async ({ openDevice }) => {
   await livePin.click();
   await device.getText('1991 Porsche 911').waitFor();
   await captureScreen(device, 'meets-detail');
-  await scrollDown(device);
+  await device.scrollContent(480, SCROLL_POINTER);
   await captureScreen(device, 'meets-detail-scrolled');
 
   await device.getButton('See all attendees').click();
@@ -97,7 +94,7 @@ test('a new member without location', async ({ openDevice }) => {
   await device.getButton('Host a meet').click();
   await device.getButton('Create meet').click();
   await device.getOption(/^Public/).click();
-  await scrollDown(device);
+  await device.scrollContent(480, SCROLL_POINTER);
   await captureScreen(device, 'meets-form-errors');
 });
 
@@ -112,9 +109,9 @@ test('the home city and the offline map', async ({ openDevice }) => {
 
 test('map states', async ({ openDevice }) => {
   const account = await createAccount();
-  const place = getTestCoordinates(40);
+  const coordinates = getTestCoordinates(40);
   const device = await openDevice(account);
-  await device.setPosition(place);
+  await device.setPosition(coordinates);
   await device.page.route(VIEWPORT_URL, () => {});
   await device.getButton('Center on me').click();
   await captureScreen(device, 'meets-map-loading');
@@ -129,8 +126,8 @@ test('map states', async ({ openDevice }) => {
   await device.getText('No meets here yet').waitFor();
   await captureScreen(device, 'meets-map-empty');
 
-  await createMeet(account, { ...place, title: 'Sunrise Coffee' });
-  await createMeet(account, { ...place, ...getUpcomingTimes(), title: 'Classics & Coffee' });
+  await createMeet(account, { ...coordinates, title: 'Sunrise Coffee' });
+  await createMeet(account, { ...coordinates, ...getUpcomingTimes(), title: 'Classics & Coffee' });
   await device.page.route(VIEWPORT_URL, async route => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), isTruncated: true } });
@@ -148,13 +145,13 @@ test('meet detail states', async ({ openDevice }) => {
     await createAccount({ isPrivate: true }),
     await createAccount(),
   ];
-  const place = getTestCoordinates(36);
+  const coordinates = getTestCoordinates(36);
   const longNames: Partial<Meet> = {
     title: 'The Greater Southwest Air-Cooled, Rotary and Anything-With-Pop-Ups Reunion',
     placeName: 'The overflow lot behind the old speedway grandstand, gate 14',
     type: 'track',
   };
-  const meet = await createMeet(host, { ...place, ...longNames });
+  const meet = await createMeet(host, { ...coordinates, ...longNames });
   await createCar(viewer);
 
   const device = await openDevice(viewer, { isLocationDenied: true });
@@ -163,7 +160,7 @@ test('meet detail states', async ({ openDevice }) => {
   await captureScreen(device, 'meets-detail-denied');
 
   for (const { api } of [host, privateMember, viewer]) {
-    await api.post(`/meets/${meet.id}/check-in`, place);
+    await api.post(`/meets/${meet.id}/check-in`, coordinates);
   }
   await host.api.patch(`/meets/${meet.id}`, { title: 'Speedway Reunion', placeName: 'Gate 14' });
   await device.getButton('Check out').waitFor();

@@ -28,6 +28,12 @@ export class Device {
     return this.page.getByText(text, { exact: true }).and(unhiddenElements);
   }
 
+  /** Scrolls the view under `pointer`. A positive `deltaY` scrolls down. */
+  async scrollContent(deltaY: number, pointer: { x: number; y: number }): Promise<void> {
+    await this.page.mouse.move(pointer.x, pointer.y);
+    await this.page.mouse.wheel(0, deltaY);
+  }
+
   async openLink(path: string): Promise<void> {
     await this.page.evaluate(
       url => window.previewServices.links.receiveLink(url),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
+import type { MeetType } from '../../services/api/generated/endpoints';
 import {
   getDefaultTimes,
   getTimeZoneHint,
@@ -7,7 +8,6 @@ import {
   type MeetFormOutput,
   type MeetFormValues,
 } from '../../services/meets/meetForm';
-import type { MeetType } from '../../services/api/generated/endpoints';
 import { formatWeeklyRepeat } from '../../utils/meetTime';
 import { Field, RowGroup, SwitchRow } from '../ui';
 import { DateTimeField } from './DateTimeField';
@@ -25,7 +25,7 @@ export function MeetScheduleFields({ control, hasDefaultTimes }: MeetScheduleFie
   const start = useController({ control, name: 'startAt' });
   const end = useController({ control, name: 'endAt' });
   const repeat = useController({ control, name: 'repeatsWeekly' }).field;
-  const place = useWatch({ control, name: 'coordinates' });
+  const coordinates = useWatch({ control, name: 'coordinates' });
   const [followsType, setFollowsType] = useState(hasDefaultTimes);
   const times = { startAt: start.field.value, endAt: end.field.value };
 
@@ -59,7 +59,7 @@ export function MeetScheduleFields({ control, hasDefaultTimes }: MeetScheduleFie
       />
       <DateTimeField
         label="End"
-        hint={place && getTimeZoneHint(times.startAt, place)}
+        hint={coordinates && getTimeZoneHint(times.startAt, coordinates)}
         value={times.endAt}
         error={end.fieldState.error?.message}
         onChange={endAt => editTimes({ ...times, endAt })}
