@@ -1,15 +1,15 @@
 import type { PlatformServices } from '../../src/platform/services';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createSafeAreaProvider } from '../fakes/createSafeAreaProvider';
+import { browserAppleSignIn } from './browserAppleSignIn';
+import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocuments } from './browserDocuments';
 import { createBrowserFileStorage } from './browserFileStorage';
 import { browserMediaPicker } from './browserMediaPicker';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { browserMap } from './map/BrowserMap';
 import { readSetting } from './settings';
-import { browserAppleSignIn } from './browserAppleSignIn';
-import { browserCamera } from './browserCamera';
-import { browserDocuments } from './browserDocuments';
 
 const hasInsets = window.parent.innerWidth > window.innerWidth || readSetting('hasInsets');
 

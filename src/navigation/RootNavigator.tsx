@@ -11,34 +11,34 @@ import { buildAppLink } from '../utils/appLinks';
 import { getLinkAction, getRoutePath } from './deepLinks';
 import { MemberEffects } from './MemberEffects';
 import { onboardingScreens, signedOutScreens } from './routes/authRoutes';
+import { clubScreens } from './routes/clubRoutes';
+import { commonScreens } from './routes/commonRoutes';
+import { cruiseScreens } from './routes/cruiseRoutes';
+import { feedScreens } from './routes/feedRoutes';
 import { garageScreens } from './routes/garageRoutes';
 import { meetScreens } from './routes/meetRoutes';
+import { messageScreens } from './routes/messageRoutes';
+import { peopleScreens } from './routes/peopleRoutes';
 import { premiumScreens } from './routes/premiumRoutes';
+import { scannerScreens } from './routes/scannerRoutes';
+import { spotScreens } from './routes/spotRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
-import { peopleScreens } from './routes/peopleRoutes';
-import { feedScreens } from './routes/feedRoutes';
-import { clubScreens } from './routes/clubRoutes';
-import { messageScreens } from './routes/messageRoutes';
-import { cruiseScreens } from './routes/cruiseRoutes';
-import { spotScreens } from './routes/spotRoutes';
-import { scannerScreens } from './routes/scannerRoutes';
-import { commonScreens } from './routes/commonRoutes';
 
 const memberScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
-    {meetScreens}
-    {garageScreens}
-    {peopleScreens}
-    {feedScreens}
     {clubScreens}
-    {messageScreens}
-    {cruiseScreens}
-    {spotScreens}
-    {scannerScreens}
     {commonScreens}
+    {cruiseScreens}
+    {feedScreens}
+    {garageScreens}
+    {meetScreens}
+    {messageScreens}
+    {peopleScreens}
     {premiumScreens}
+    {scannerScreens}
+    {spotScreens}
   </>
 );
 

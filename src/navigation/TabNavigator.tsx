@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ActiveCruiseBar } from '../components/cruise/ActiveCruiseBar';
+import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
+import { CruiseScreen } from '../screens/cruise/CruiseScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
 import { GarageScreen } from '../screens/garage/GarageScreen';
 import { MapScreen } from '../screens/meets/MapScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { MyProfileScreen } from '../screens/profile/MyProfileScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
-import { CruiseScreen } from '../screens/cruise/CruiseScreen';
-import { FeedScreen } from '../screens/feed/FeedScreen';
-import { MessagesScreen } from '../screens/messages/MessagesScreen';
-import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
-import { ActiveCruiseBar } from '../components/cruise/ActiveCruiseBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

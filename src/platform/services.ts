@@ -1,6 +1,10 @@
 import { createContext, type ComponentType, type PropsWithChildren } from 'react';
 import { useRequiredContext } from '../utils/context';
+import type { AppleSignInService } from './appleSignIn';
+import type { BackgroundService } from './background';
 import type { BillingService } from './billing';
+import type { BluetoothService } from './bluetooth';
+import type { CameraService } from './camera';
 import type { DatePickerProps } from './datePicker';
 import type {
   ConnectivityService,
@@ -9,30 +13,26 @@ import type {
   LinkService,
   RegionSettings,
 } from './device';
+import type { DocumentsService } from './documents';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
 import type { FileStorage, MediaPicker, VideoPlayerProps } from './media';
 import type { Notifier, PushService } from './notifications';
 import type { KeyValueStorage, SecretStorage } from './storage';
-import type { AppleSignInService } from './appleSignIn';
-import type { BackgroundService } from './background';
-import type { BluetoothService } from './bluetooth';
-import type { CameraService } from './camera';
-import type { DocumentsService } from './documents';
 import type { WidgetService } from './widgets';
 
 /** Every device capability that the app uses. An entry point chooses the implementations. */
 export interface PlatformServices {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
-  billing: BillingService;
   appleSignIn: AppleSignInService;
   background: BackgroundService;
+  billing: BillingService;
   bluetooth: BluetoothService;
   camera: CameraService;
-  documents: DocumentsService;
   connectivity: ConnectivityService;
   crashReporter: CrashReporter;
+  documents: DocumentsService;
   files: FileStorage;
   haptics: HapticsService;
   links: LinkService;

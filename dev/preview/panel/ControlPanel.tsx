@@ -1,9 +1,9 @@
-import { DeviceControls } from './DeviceControls';
-import { LoginControls } from './LoginControls';
 import { BillingControls } from './BillingControls';
 import { ConvoyControls } from './ConvoyControls';
-import { ScannerControls } from './ScannerControls';
+import { DeviceControls } from './DeviceControls';
+import { LoginControls } from './LoginControls';
 import { NotificationControls } from './NotificationControls';
+import { ScannerControls } from './ScannerControls';
 
 export function ControlPanel() {
   return (

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { ConvoyMonitor } from '../../services/cruise/ConvoyMonitor';
 import { isAccessError } from '../../services/api/apiError';
+import { ConvoyMonitor } from '../../services/cruise/ConvoyMonitor';
 import { snapshotCleared, snapshotReceived } from '../../store/cruise/convoySlice';
 import { membershipEnded } from '../../store/cruise/cruiseSlice';
 import { selectConvoy } from '../../store/cruise/selectConvoy';

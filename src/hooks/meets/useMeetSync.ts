@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
+import { useServices } from '../../platform/services';
 import { api, useGetNotificationOptionsQuery } from '../../services/api/generated/endpoints';
 import { MEET_LISTS_TAG, useMyMeetPagesInfiniteQuery } from '../../services/api/meetLists';
 import { reconcileReminders } from '../../services/meets/meetReminders';
 import { selectIsForeground } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useServices } from '../../platform/services';
 import { useServerEvent } from '../useServerEvent';
 
 /** Keeps the phone's reminders equal to the meets that the member is going to. */

@@ -1,10 +1,10 @@
 import { isApiError } from '../api/apiError';
 import { ACCOUNT_ERROR_MESSAGES } from './accounts';
+import { CRUISE_ERROR_MESSAGES } from './cruises';
+import { FEED_ERROR_MESSAGES } from './feed';
 import { GARAGE_ERROR_MESSAGES } from './garage';
 import { MEDIA_ERROR_MESSAGES } from './media';
 import { MEET_ERROR_MESSAGES } from './meets';
-import { CRUISE_ERROR_MESSAGES } from './cruises';
-import { FEED_ERROR_MESSAGES } from './feed';
 import { MESSAGE_ERROR_MESSAGES } from './messages';
 import { PREMIUM_ERROR_MESSAGES } from './premium';
 import { SPOT_ERROR_MESSAGES } from './spots';
@@ -14,14 +14,14 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   network_error: "Can't reach Hoodpin. Check your connection and try again.",
   timeout: 'That took too long. Check your connection and try again.',
   ...ACCOUNT_ERROR_MESSAGES,
+  ...CRUISE_ERROR_MESSAGES,
+  ...FEED_ERROR_MESSAGES,
   ...GARAGE_ERROR_MESSAGES,
   ...MEDIA_ERROR_MESSAGES,
   ...MEET_ERROR_MESSAGES,
-  ...SPOT_ERROR_MESSAGES,
-  ...PREMIUM_ERROR_MESSAGES,
   ...MESSAGE_ERROR_MESSAGES,
-  ...FEED_ERROR_MESSAGES,
-  ...CRUISE_ERROR_MESSAGES,
+  ...PREMIUM_ERROR_MESSAGES,
+  ...SPOT_ERROR_MESSAGES,
 };
 
 const MESSAGES_BY_STATUS: Record<number, string> = {

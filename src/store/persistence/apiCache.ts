@@ -1,6 +1,6 @@
 import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
-import type { ApiCache } from '../../services/api/baseApi';
 import { isAccessError } from '../../services/api/apiError';
+import type { ApiCache } from '../../services/api/baseApi';
 import type { RootState } from '../rootReducer';
 
 const MAX_QUERY_COUNT = 80;

@@ -3,6 +3,7 @@ import { COOLING_AND_OIL_CODES } from './coolingAndOil';
 import { ELECTRICAL_CODES } from './electrical';
 import { EVAP_CODES } from './evap';
 import { EXHAUST_CODES } from './exhaust';
+import type { CodeTable, Urgency } from './explanation';
 import { FUEL_CODES } from './fuel';
 import { IGNITION_CODES } from './ignition';
 import { INTAKE_CODES } from './intake';
@@ -12,7 +13,6 @@ import { OXYGEN_SENSOR_CODES } from './oxygenSensors';
 import { THROTTLE_CODES } from './throttle';
 import { TRANSMISSION_CODES } from './transmission';
 import { VALVE_TIMING_CODES } from './valveTiming';
-import type { CodeTable, Urgency } from './explanation';
 
 export type { CodeExplanation, Urgency } from './explanation';
 
