@@ -3,6 +3,7 @@ import type { Page } from '../../src/http/pagination.ts';
 import type { Post } from '../../src/modules/posts/posts.schemas.ts';
 import { createUser, type TestUser } from '../support/clients.ts';
 import { addClubMember, createClub } from '../support/clubs.ts';
+import { createMeet } from '../support/meets.ts';
 import { createPost, listTexts } from '../support/posts.ts';
 import { createFollow } from '../support/relationships.ts';
 import { clock, db } from '../support/testServer.ts';
@@ -104,4 +105,15 @@ describe('the feed', () => {
       expect(await countFeedStatements(viewer, limit)).toBe(2);
     },
   );
+});
+
+it('lists a post whose linked meet starts after the year 2999 in UTC', async () => {
+  const author = await createUser();
+  const meet = await createMeet({
+    startAt: '2999-12-31T20:00:00-10:00',
+    endAt: '2999-12-31T22:00:00-10:00',
+  });
+  await author.post('/posts', { text: 'Save the date.', meetId: meet.id });
+
+  expect(await listTexts(author, '/feed')).toEqual(['Save the date.']);
 });

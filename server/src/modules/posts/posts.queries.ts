@@ -2,7 +2,6 @@ import type { Queryable } from '../../db/pool.ts';
 import { buildVisibilitySql } from '../../db/visibility.ts';
 import { buildIsClubMemberSql } from '../clubs/clubMembers.queries.ts';
 import { buildMeetSummaryColumnsSql, buildMeetVisibilitySql } from '../meets/meets.queries.ts';
-import { meetSummarySchema } from '../meets/meets.schemas.ts';
 import type { Post } from './posts.schemas.ts';
 
 export type PostRow = Pick<Post, 'id' | 'authorId' | 'kind' | 'text'> &
@@ -48,8 +47,7 @@ export async function selectExpandedPosts(
   parameters: [viewerId: string, now: Date, ...unknown[]],
 ): Promise<Post[]> {
   const { rows } = await db.query<Post>(buildPostsSql(rowsSql), parameters);
-  // to_json writes an instant in the session's time zone. The schema converts it to UTC.
-  return rows.map(post => ({ ...post, meet: post.meet && meetSummarySchema.parse(post.meet) }));
+  return rows;
 }
 
 export async function selectVisiblePost(
