@@ -4,11 +4,13 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { runModerationCommand } from '../../src/commands/moderationCommand.ts';
 import { createUser, type TestUser } from '../support/clients.ts';
 import { createClub } from '../support/clubs.ts';
+import { createActiveCruise, getCurrentCruise } from '../support/cruises.ts';
 import { buildCarInput, createCar } from '../support/garage.ts';
 import { isMediaFileKept, uploadImage } from '../support/media.ts';
 import { createMeet } from '../support/meets.ts';
 import { createDirectThread, sendMessage } from '../support/messages.ts';
 import { createComment, createPost } from '../support/posts.ts';
+import { createFollow } from '../support/relationships.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { createSpot } from '../support/spots.ts';
 import { clock, context, db } from '../support/testServer.ts';
@@ -138,6 +140,29 @@ describe('suspend', () => {
     await runCommand('suspend', owner.handle);
 
     expect((await (await createUser()).get(`/users/${owner.id}`)).status).toBe(404);
+  });
+
+  it('hides the list of cars', async () => {
+    await runCommand('suspend', owner.handle);
+
+    expect((await (await createUser()).get(`/users/${owner.id}/cars`)).status).toBe(404);
+  });
+
+  it("omits the account's follow request from the count", async () => {
+    const followee = await createUser({ isPrivate: true });
+    await createFollow(owner, followee, 'pending');
+
+    await runCommand('suspend', owner.handle);
+
+    expect((await followee.get('/me/follow-requests/count')).body).toEqual({ requestCount: 0 });
+  });
+
+  it('passes a cruise on to its sweep', async () => {
+    const { lead, sweep } = await createActiveCruise();
+
+    await runCommand('suspend', lead.handle);
+
+    expect((await getCurrentCruise(sweep))?.leadId).toBe(sweep.id);
   });
 
   it('is lifted by unsuspend', async () => {

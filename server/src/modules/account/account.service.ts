@@ -31,6 +31,7 @@ export async function suspendAccount(context: AppContext, handle: string): Promi
     throw new NotFoundError('user', handle);
   }
   await endUserSessions(context, userId);
+  await leaveCurrentCruise(context, userId);
 }
 
 export async function unsuspendAccount({ db }: AppContext, handle: string): Promise<void> {

@@ -23,7 +23,7 @@ export async function separateBlockedUsers(
   }
 }
 
-/** Call it before deleting an account, so that the lead passes on. */
+/** Call it when an account is deleted or suspended, so that the lead passes on. */
 export async function leaveCurrentCruise(context: AppContext, userId: string): Promise<void> {
   const cruiseId = await selectCurrentCruiseId(context.db, userId);
   if (cruiseId) {

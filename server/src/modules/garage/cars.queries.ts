@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/pool.ts';
-import { buildNotBlockedSql, buildVisibilitySql } from '../../db/visibility.ts';
+import { buildVisibilitySql } from '../../db/visibility.ts';
 import { createPage, getPageParameters, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { Car, CarSummary } from './garage.schemas.ts';
 
@@ -62,18 +62,6 @@ export async function upsertCar(
 
 export async function deleteCar(db: Queryable, carId: string): Promise<void> {
   await db.query('DELETE FROM cars WHERE id = $1', [carId]);
-}
-
-export async function selectIsOwnerReachable(
-  db: Queryable,
-  viewerId: string,
-  ownerId: string,
-): Promise<boolean> {
-  const { rowCount } = await db.query(
-    `SELECT FROM users WHERE id = $2 AND ${buildNotBlockedSql('$1', 'users.id')}`,
-    [viewerId, ownerId],
-  );
-  return rowCount === 1;
 }
 
 export async function selectVisibleCars(

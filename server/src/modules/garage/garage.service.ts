@@ -5,19 +5,14 @@ import { HttpError, NotFoundError } from '../../http/errors.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { LIMITS } from '../../limits.ts';
 import { selectIsPremium } from '../me/me.queries.ts';
+import { getProfileAccess } from '../people/people.service.ts';
 import {
   selectInvestedTotals,
   selectVisibleCar,
   selectVisibleMods,
   selectVisibleWishItems,
 } from './carDetail.queries.ts';
-import {
-  selectIsOwnerReachable,
-  selectOwnCar,
-  selectOwnCars,
-  selectVisibleCars,
-  upsertCar,
-} from './cars.queries.ts';
+import { selectOwnCar, selectOwnCars, selectVisibleCars, upsertCar } from './cars.queries.ts';
 import type { Car, CarDetail, CarInput, CarSummary, Garage, Tombstone } from './garage.schemas.ts';
 import { applyWrite } from './lastWriteWins.ts';
 import { selectOwnMods } from './mods.queries.ts';
@@ -43,9 +38,7 @@ export async function listUserCars(
   ownerId: string,
   query: PageQuery,
 ): Promise<Page<CarSummary>> {
-  if (!(await selectIsOwnerReachable(db, viewerId, ownerId))) {
-    throw new NotFoundError('user', ownerId);
-  }
+  await getProfileAccess(db, viewerId, ownerId);
   return selectVisibleCars(db, viewerId, ownerId, query);
 }
 

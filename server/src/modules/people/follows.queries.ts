@@ -48,7 +48,9 @@ export async function selectFollowRequestCount(
   userId: string,
 ): Promise<{ requestCount: number }> {
   const result = await db.query<{ requestCount: number }>(
-    `SELECT count(*) AS "requestCount" FROM follows WHERE followee_id = $1 AND status = 'pending'`,
+    `SELECT count(*) AS "requestCount"
+     FROM follows JOIN users ON users.id = follower_id
+     WHERE followee_id = $1 AND status = 'pending' AND ${IS_LISTED_SQL}`,
     [userId],
   );
   return getOnlyRow(result);
