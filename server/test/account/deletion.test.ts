@@ -8,6 +8,7 @@ import { createUser, TestUser } from '../support/clients.ts';
 import { addClubMember, createClub, getClub } from '../support/clubs.ts';
 import { createActiveCruise, getCurrentCruise } from '../support/cruises.ts';
 import { uploadImage } from '../support/media.ts';
+import { createGuest, createMeet } from '../support/meets.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { context, db, dependencies } from '../support/testServer.ts';
 
@@ -90,4 +91,14 @@ it('passes a cruise on to its sweep', async () => {
   await lead.delete('/me');
 
   expect((await getCurrentCruise(sweep))?.leadId).toBe(sweep.id);
+});
+
+it("tells a connected guest that the account's meet is cancelled", async () => {
+  const host = await createUser();
+  const guest = await createGuest(await createMeet({ repeatsWeekly: true }, host));
+  const notification = waitForEvent(await connectSocket(guest), 'notification:new');
+
+  await host.delete('/me');
+
+  expect(await notification).toMatchObject({ body: 'This meet was cancelled.' });
 });

@@ -6,11 +6,13 @@ import { endUserSessions } from '../auth/sessions.service.ts';
 import { transferAdminRoles } from '../clubs/clubSuccession.service.ts';
 import { leaveCurrentCruise } from '../cruises/cruiseAccess.service.ts';
 import { purgeDeletedMedia } from '../media/media.service.ts';
+import { cancelHostedMeets } from '../meets/hosting.service.ts';
 import { deleteUser, updateSuspendedAt } from './account.queries.ts';
 
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   const { db, io, clock, logger, appleIdentity } = context;
   await leaveCurrentCruise(context, userId);
+  await cancelHostedMeets(context, userId);
   const deletedUser = await runTransaction(db, async transaction => {
     await transferAdminRoles(transaction, userId);
     return deleteUser(transaction, userId);

@@ -14,6 +14,7 @@ import { notifyOfCancellation, notifyOfEdit } from './meetNotifications.service.
 import { insertMeet, updateMeet, updateMeetAsCancelled } from './meets.queries.ts';
 import type { Cancellation, Meet, MeetChanges, MeetInput } from './meets.schemas.ts';
 import { assertNotEnded, getMeet } from './meets.service.ts';
+import { selectHostedMeetIds } from './myMeets.queries.ts';
 import { createNextOccurrence } from './series.service.ts';
 
 function assertValidTimes({ startAt, endAt }: Pick<Meet, 'startAt' | 'endAt'>, now: Date): void {
@@ -118,4 +119,11 @@ export async function cancelMeet(
   const meet = await getMeet(context, userId, meetId);
   await notifyOfCancellation(context, meet);
   return meet;
+}
+
+/** Call it before deleting an account, while the people who RSVPed can still be notified. */
+export async function cancelHostedMeets(context: AppContext, hostId: string): Promise<void> {
+  for (const meetId of await selectHostedMeetIds(context.db, hostId, context.clock.now())) {
+    await cancelMeet(context, hostId, meetId, { scope: 'series' });
+  }
 }

@@ -34,3 +34,16 @@ export async function selectMyMeets(
   );
   return createPage(rows, query, ({ startAt, id }) => ({ at: startAt, id }));
 }
+
+/** Returns the host's meets that have not ended. */
+export async function selectHostedMeetIds(
+  db: Queryable,
+  hostId: string,
+  now: Date,
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `SELECT id FROM meets WHERE host_id = $1 AND status <> 'ended' AND end_at >= $2`,
+    [hostId, now],
+  );
+  return rows.map(row => row.id);
+}
