@@ -111,3 +111,19 @@ export async function selectAttendees(
   });
   return createPage(rows, query, attendee => attendee);
 }
+
+/** Withdraws each user's RSVPs and open check-ins from the other's meets that have not ended. */
+export async function withdrawAttendanceBetween(
+  db: Queryable,
+  userIds: [string, string],
+  now: Date,
+): Promise<void> {
+  const isAtOtherUsersMeetSql = `meets.id = meet_id AND status <> 'ended'
+    AND user_id = ANY ($1) AND host_id = ANY ($1) AND user_id <> host_id`;
+  await db.query(
+    `WITH rsvp AS (DELETE FROM rsvps USING meets WHERE ${isAtOtherUsersMeetSql})
+     UPDATE check_ins SET checked_out_at = $2
+     FROM meets WHERE ${isAtOtherUsersMeetSql} AND checked_out_at IS NULL`,
+    [userIds, now],
+  );
+}

@@ -3,6 +3,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { endBlockedMemberships } from '../clubs/clubMembers.service.ts';
 import { separateBlockedUsers } from '../cruises/cruiseAccess.service.ts';
+import { withdrawAttendanceBetween } from '../meets/attendance.queries.ts';
 import { revalidateMeetRooms } from '../meets/meetAccess.service.ts';
 import { upsertBlock, type BlockKey } from './blocks.queries.ts';
 import { deleteRequestNotifications } from './followNotifications.ts';
@@ -27,6 +28,8 @@ export async function blockUser(context: AppContext, key: BlockKey): Promise<voi
       await deleteFollow(transaction, followKey);
       await deleteRequestNotifications(transaction, followKey);
     }
+    // The block hides the meet, so its attendee could no longer withdraw or check out.
+    await withdrawAttendanceBetween(transaction, [blockerId, blockedId], context.clock.now());
   });
 
   await revalidateMeetRooms(context, blockerId);
