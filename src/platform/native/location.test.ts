@@ -70,3 +70,15 @@ it("reports iOS's unknown speed of -1 as 0", () => {
 
   expect(listener).toHaveBeenCalledWith({ lat: 1, lng: 2, speed: 0, timestamp: 3 });
 });
+
+it("allows Android's location settings dialog only for the first watch", () => {
+  const location = createLocation();
+
+  const unsubscribe = location.watchPosition(jest.fn());
+  unsubscribe();
+  location.watchPosition(jest.fn());
+
+  expect(
+    jest.mocked(Geolocation.watchPosition).mock.calls.map(call => call[2]?.showLocationDialog),
+  ).toEqual([true, false]);
+});

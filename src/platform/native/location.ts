@@ -15,6 +15,8 @@ const WATCH_OPTIONS: GeoWatchOptions = {
   interval: 3000,
   fastestInterval: 1000,
   showsBackgroundLocationIndicator: true,
+  // Without it, Android reports nothing while Google Location Accuracy is off.
+  forceRequestLocation: true,
 };
 
 function convertPosition({ coords, timestamp }: GeoPosition): LocationFix {
@@ -32,6 +34,20 @@ export function createLocation(): LocationService {
   const { LOCATION_WHEN_IN_USE } = PERMISSIONS.IOS;
   const listeners = new Listeners<LocationFix>();
   let watchId: number | undefined;
+  let isFirstWatch = true;
+
+  function startWatch(): number {
+    // Android's location settings dialog backgrounds the app, so closing it restarts the watch.
+    // If each watch could show the dialog, declining it would open it again.
+    const options = { ...WATCH_OPTIONS, showLocationDialog: isFirstWatch };
+    isFirstWatch = false;
+    // A watch error needs no handler: consumers detect a missing fix by its timestamp.
+    return Geolocation.watchPosition(
+      position => listeners.emit(convertPosition(position)),
+      undefined,
+      options,
+    );
+  }
 
   return {
     async getPermission() {
@@ -49,12 +65,7 @@ export function createLocation(): LocationService {
     },
     watchPosition(listener) {
       const unsubscribe = listeners.subscribe(listener);
-      // A watch error needs no handler: consumers detect a missing fix by its timestamp.
-      watchId ??= Geolocation.watchPosition(
-        position => listeners.emit(convertPosition(position)),
-        undefined,
-        WATCH_OPTIONS,
-      );
+      watchId ??= startWatch();
       return () => {
         unsubscribe();
         if (listeners.count === 0 && watchId !== undefined) {
