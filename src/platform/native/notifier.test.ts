@@ -12,6 +12,7 @@ jest.mock('@notifee/react-native', () => ({
     createChannel: jest.fn(),
     displayNotification: jest.fn(),
     createTriggerNotification: jest.fn(),
+    getInitialNotification: jest.fn(async () => null),
     onForegroundEvent: jest.fn(),
     onBackgroundEvent: jest.fn(),
   },
@@ -51,4 +52,16 @@ it('delivers a tap that launched the app, once', async () => {
   notifier.subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([['meets/1']]);
+});
+
+it('delivers the initial notification on Android', async () => {
+  Platform.OS = 'android';
+  jest.mocked(notifee.getInitialNotification).mockResolvedValueOnce({
+    notification: { data: { path: 'meets/1' } },
+    pressAction: { id: 'default' },
+  });
+
+  const path = await new Promise(resolve => createNotifier().subscribeToTaps(resolve));
+
+  expect(path).toBe('meets/1');
 });

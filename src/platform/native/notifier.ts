@@ -77,6 +77,12 @@ export function createNotifier(): Notifier {
     subscribeToTaps(listener) {
       const unsubscribe = tapListeners.subscribe(listener);
       deliverTap(undeliveredPath);
+      // On Android, notifee drops a foreground event that precedes the JavaScript runtime.
+      if (Platform.OS === 'android') {
+        notifee
+          .getInitialNotification()
+          .then(launch => deliverTap(launch?.notification.data?.path));
+      }
       return unsubscribe;
     },
   };
