@@ -1,6 +1,19 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '../datePicker';
+
+/** Keeps its first props, because the library resets an open dialog whenever a callback changes. */
+function AndroidDialog({
+  onChange,
+  ...pickerProps
+}: Omit<DatePickerProps, 'isDark' | 'accentColor'>) {
+  const [initialProps] = useState({
+    ...pickerProps,
+    onValueChange: (_event: unknown, date: Date) => onChange(date),
+  });
+  return <DateTimePicker {...initialProps} />;
+}
 
 export function NativeDatePicker({
   isDark,
@@ -9,7 +22,7 @@ export function NativeDatePicker({
   ...pickerProps
 }: DatePickerProps) {
   if (Platform.OS === 'android') {
-    return <DateTimePicker {...pickerProps} onValueChange={(_event, date) => onChange(date)} />;
+    return <AndroidDialog {...pickerProps} onChange={onChange} />;
   }
   return (
     <DateTimePicker
