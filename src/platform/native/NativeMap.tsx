@@ -67,7 +67,7 @@ function MapView({
       moveOnMarkerPress={false}
       onMapReady={() => {
         // The native view ignores a region that is requested before it is ready.
-        mapRef.current?.animateToRegion(convertToNativeRegion(regionRef.current), 1);
+        mapRef.current?.animateToRegion(convertToNativeRegion(regionRef.current), 0);
         onRegionChange?.(regionRef.current);
       }}
       onRegionChangeComplete={region => {
@@ -75,14 +75,9 @@ function MapView({
         onRegionChange?.(regionRef.current);
       }}
       onPanDrag={onDrag}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') {
-          onPress?.({
-            lat: nativeEvent.coordinate.latitude,
-            lng: nativeEvent.coordinate.longitude,
-          });
-        }
-      }}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
     >
       {children}
     </NativeMapView>
@@ -116,6 +111,8 @@ function MapMarker({
       centerOffset={{ x: 0, y: anchor === 'bottom' ? -height / 2 : 0 }}
       tracksViewChanges={drawnContentKey !== contentKey}
       zIndex={zIndex}
+      // A press on a marker without onPress bubbles to the map, with the marker's coordinate.
+      stopPropagation={onPress !== undefined}
       onPress={onPress}
     >
       <View collapsable={false} style={{ width, height }}>
