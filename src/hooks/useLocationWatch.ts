@@ -1,14 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import type { PermissionStatus } from '../platform/device';
 import { useServices } from '../platform/services';
 import {
   fixReceived,
   locationPermissionChanged,
-  selectIsForeground,
   selectLocationPermission,
 } from '../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useIsScreenActive } from './useIsScreenActive';
 
 interface LocationWatch {
   permission: PermissionStatus;
@@ -24,8 +23,7 @@ export function useLocationWatch(): LocationWatch {
   const { location, links } = useServices();
   const dispatch = useAppDispatch();
   const permission = useAppSelector(selectLocationPermission);
-  const isForeground = useAppSelector(selectIsForeground);
-  const isActive = useIsFocused() && isForeground;
+  const isActive = useIsScreenActive();
 
   useEffect(() => {
     let isCurrent = true;

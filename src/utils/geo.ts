@@ -23,6 +23,9 @@ export const CITY_SPAN_DEGREES = 0.06;
 export const STREET_SPAN_DEGREES = 0.008;
 
 const DISTANCE_ACCURACY_METERS = 0.01;
+/** Leaves room for the markers at the edges. */
+const ENCLOSING_MARGIN_FACTOR = 1.4;
+const MIN_ENCLOSING_SPAN_DEGREES = STREET_SPAN_DEGREES * 1.5;
 
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return getDistance(
@@ -61,4 +64,28 @@ export function isInViewport(
 
 export function scaleRegion(region: MapRegion, factor: number): MapRegion {
   return { ...region, latDelta: region.latDelta * factor, lngDelta: region.lngDelta * factor };
+}
+
+function getEnclosingRange(values: number[]): { center: number; span: number } {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return {
+    center: (min + max) / 2,
+    span: Math.max(MIN_ENCLOSING_SPAN_DEGREES, (max - min) * ENCLOSING_MARGIN_FACTOR),
+  };
+}
+
+/** The region that shows all of `points`, which must not be empty. It may cross the antimeridian. */
+export function getEnclosingRegion(points: Coordinates[]): MapRegion {
+  const originLng = points[0]?.lng ?? 0;
+  const latitudes = getEnclosingRange(points.map(point => point.lat));
+  const longitudeOffsets = getEnclosingRange(
+    points.map(point => wrapLongitude(point.lng - originLng)),
+  );
+  return {
+    lat: latitudes.center,
+    lng: wrapLongitude(originLng + longitudeOffsets.center),
+    // Apple Maps throws on a span that is larger than the globe.
+    latDelta: Math.min(latitudes.span, 170),
+    lngDelta: Math.min(longitudeOffsets.span, 350),
+  };
 }

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../platform/services';
-import { getEnclosingRegion } from '../../services/cruise/routeGeometry';
 import { useTheme } from '../../theme';
-import type { Coordinates } from '../../utils/geo';
+import { getEnclosingRegion, type Coordinates } from '../../utils/geo';
 import { RouteOverlay } from './RouteOverlay';
 
 /** A still map of a whole route. */

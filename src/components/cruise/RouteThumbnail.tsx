@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
-import { getEnclosingRegion } from '../../services/cruise/routeGeometry';
 import { createThemedStyles, radius, useTheme } from '../../theme';
-import { wrapLongitude, type Coordinates } from '../../utils/geo';
+import { getEnclosingRegion, wrapLongitude, type Coordinates } from '../../utils/geo';
 
 const THUMBNAIL_SIZE = 76;
 

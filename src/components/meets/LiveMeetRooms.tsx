@@ -1,5 +1,5 @@
-import { useIsScreenActive } from '../../hooks/meets/useIsScreenActive';
 import { useMeetRoom } from '../../hooks/meets/useMeetRoom';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import type { MeetSummary } from '../../services/api/generated/endpoints';
 
 /** Bounds the joins of a zoomed-out map. The counts of further meets follow its polling. */

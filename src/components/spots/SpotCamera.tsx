@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsScreenActive } from '../../hooks/meets/useIsScreenActive';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import type { ViewfinderHandle } from '../../platform/camera';
 import { useServices } from '../../platform/services';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { useServices } from '../../platform/services';
-import { getEnclosingRegion } from '../../services/cruise/routeGeometry';
 import { applyOpacity, createThemedStyles, radius } from '../../theme';
-import type { Coordinates, MapRegion } from '../../utils/geo';
+import { getEnclosingRegion, type Coordinates, type MapRegion } from '../../utils/geo';
 import { StillMap } from '../map/StillMap';
 import { Card, Column, Icon, Row, Text } from '../ui';
 

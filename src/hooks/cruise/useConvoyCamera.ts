@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { MapHandle } from '../../platform/map';
 import type { Convoy } from '../../services/cruise/convoy';
-import { getEnclosingRegion } from '../../services/cruise/routeGeometry';
-import type { MapRegion } from '../../utils/geo';
+import { getEnclosingRegion, type MapRegion } from '../../utils/geo';
 
 /** `manual` leaves the map where the user dragged it. */
 export type CameraMode = 'convoy' | 'me' | 'manual';

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { api } from '../../services/api/generated/endpoints';
 import { getAttendeeListTag, type AttendeeListArg } from '../../services/api/meetLists';
 import { useAppDispatch } from '../../store/hooks';
+import { useIsScreenActive } from '../useIsScreenActive';
 import { useServerEvent } from '../useServerEvent';
-import { useIsScreenActive } from './useIsScreenActive';
 
 /** server/bench/checkIns.bench.ts measures the server at this interval. */
 const REFETCH_INTERVAL_MS = 1500;

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { mapMeetsLoaded, selectMapMeets } from '../../store/meets/meetsSlice';
 import { getViewport, isInViewport, scaleRegion, type MapRegion } from '../../utils/geo';
 import { getMeetStatus } from '../../utils/meetTime';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useIsScreenActive } from '../useIsScreenActive';
 
 /** New, moved and cancelled meets must show within a minute. */
 const POLLING_INTERVAL_MS = 45_000;

@@ -1,22 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../../platform/services';
 import { api, type ThreadSummary } from '../../services/api/generated/endpoints';
-import { selectIsForeground, selectIsSocketConnected } from '../../store/deviceSlice';
+import { selectIsSocketConnected } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHistory } from '../../store/messages/messagesSlice';
+import { useIsScreenActive } from '../useIsScreenActive';
 
 /** Marks the stored messages as read while the thread is visible. A reconnect repeats a failed attempt. */
 export function useMarkThreadRead({ id: threadId, readSequence }: ThreadSummary): void {
   const dispatch = useAppDispatch();
   const { notifier, crashReporter } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useAppSelector(selectIsForeground);
+  const isActive = useIsScreenActive();
   const isSocketConnected = useAppSelector(selectIsSocketConnected);
   const sequence = useAppSelector(
     state => selectHistory(state, threadId)?.messages.at(-1)?.sequence ?? 0,
   );
-  const shouldMark = isFocused && isForeground && isSocketConnected && sequence > readSequence;
+  const shouldMark = isActive && isSocketConnected && sequence > readSequence;
 
   useEffect(() => {
     if (shouldMark) {

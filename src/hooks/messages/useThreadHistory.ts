@@ -1,13 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import {
-  selectIsForeground,
-  selectIsOnline,
-  selectIsSocketConnected,
-} from '../../store/deviceSlice';
+import { selectIsOnline, selectIsSocketConnected } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { loadOlderMessages, refreshHistory } from '../../store/messages/messageHistory';
 import { selectHistory, threadClosed, threadOpened } from '../../store/messages/messagesSlice';
+import { useIsScreenActive } from '../useIsScreenActive';
 import { useRuntime } from '../useRuntime';
 import { useServerEvent } from '../useServerEvent';
 
@@ -25,8 +21,7 @@ export interface ThreadHistory {
 export function useThreadHistory(threadId: string): ThreadHistory {
   const dispatch = useAppDispatch();
   const { store } = useRuntime();
-  const isFocused = useIsFocused();
-  const isForeground = useAppSelector(selectIsForeground);
+  const isActive = useIsScreenActive();
   const isOnline = useAppSelector(selectIsOnline);
   const isSocketConnected = useAppSelector(selectIsSocketConnected);
   const history = useAppSelector(state => selectHistory(state, threadId));
@@ -47,10 +42,10 @@ export function useThreadHistory(threadId: string): ThreadHistory {
 
   // The connection flags are dependencies so that each reconnect fetches what was missed.
   useEffect(() => {
-    if (isFocused && isForeground) {
+    if (isActive) {
       refreshMessages();
     }
-  }, [refreshMessages, isFocused, isForeground, isOnline, isSocketConnected]);
+  }, [refreshMessages, isActive, isOnline, isSocketConnected]);
 
   // A server process that stops between a commit and its broadcast leaves a gap in the sequence.
   useServerEvent('message:new', message => {

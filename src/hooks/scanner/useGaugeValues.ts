@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { pollGauges, type GaugeValues } from '../../services/obd/pollGauges';
-import { selectIsForeground } from '../../store/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useIsScreenActive } from '../useIsScreenActive';
 import type { ConnectedAdapter } from './useAdapterConnection';
 
 /**
@@ -11,8 +9,7 @@ import type { ConnectedAdapter } from './useAdapterConnection';
  */
 export function useGaugeValues({ session, reportError }: ConnectedAdapter): GaugeValues | null {
   const [values, setValues] = useState<GaugeValues | null>(null);
-  const isForeground = useAppSelector(selectIsForeground);
-  const isActive = useIsFocused() && isForeground;
+  const isActive = useIsScreenActive();
 
   useEffect(() => {
     if (!isActive) {

@@ -1,9 +1,9 @@
 import { WISH_PRIORITIES } from '../../theme/garage';
 import type { Money } from '../../utils/price';
 import { getInvestedTotals, getPlannedTotals } from '../../utils/spending';
+import { normalizeSearchText } from '../../utils/text';
 import { formatCalendarDate } from '../../utils/time';
 import type { ModCategory, VisibleMod, VisibleWishItem } from '../api/generated/endpoints';
-import { normalizeSearchText } from './searchText';
 
 /** What a mod of the user's own car and a mod of someone else's have in common. */
 export type LoggedMod = Omit<VisibleMod, 'photoUrls'>;

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './searchText';
+import { normalizeSearchText } from '../../utils/text';
 
 const MAX_SUGGESTION_COUNT = 6;
 

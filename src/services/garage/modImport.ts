@@ -1,7 +1,7 @@
 import { v5 as deriveId } from 'uuid';
 import type { CsvMod } from '../../utils/modCsv';
+import { normalizeSearchText } from '../../utils/text';
 import type { Mod } from '../api/generated/endpoints';
-import { normalizeSearchText } from './searchText';
 
 const IMPORTED_MOD_NAMESPACE = 'b3d7a9c4-2e61-4f08-8a5d-71c9e0f4b6a3';
 

@@ -1,5 +1,5 @@
+import { normalizeSearchText } from '../../utils/text';
 import type { CatalogModel } from '../api/generated/endpoints';
-import { normalizeSearchText } from '../garage/searchText';
 import { formatModelName } from './catalog';
 
 const MAKE_ALIASES: Record<string, string> = { Chevrolet: 'Chevy', Volkswagen: 'VW' };

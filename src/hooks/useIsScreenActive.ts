@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { selectIsForeground } from '../../store/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { selectIsForeground } from '../store/deviceSlice';
+import { useAppSelector } from '../store/hooks';
 
 /** True while the user can see the screen. */
 export function useIsScreenActive(): boolean {
