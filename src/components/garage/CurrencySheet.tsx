@@ -1,6 +1,7 @@
 import { data as currencies } from 'currency-codes';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { normalizeSearchText } from '../../utils/text';
 import { Icon, ListRow, SearchField, Sheet, Text } from '../ui';
 
 const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY'];
@@ -19,8 +20,9 @@ interface CurrencySheetProps {
 
 export function CurrencySheet({ isOpen, value, onChange, onClose }: CurrencySheetProps) {
   const [search, setSearch] = useState('');
+  const normalizedSearch = normalizeSearchText(search);
   const matches = SORTED_CURRENCIES.filter(({ code, currency }) =>
-    `${code} ${currency}`.toLowerCase().includes(search.trim().toLowerCase()),
+    normalizeSearchText(`${code} ${currency}`).includes(normalizedSearch),
   );
 
   function selectCurrency(code: string): void {
