@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import type { ViewfinderHandle } from '../../platform/camera';
 import { useServices } from '../../platform/services';
 import { createThemedStyles, spacing } from '../../theme';
-import { BackButton, Column, IconButton, Row, Text, useToast } from '../ui';
+import { BackButton, Column, IconButton, LightStatusBar, Row, Text, useToast } from '../ui';
 import { FramingGuide } from './FramingGuide';
 import { LocationDeniedBanner } from './LocationDeniedBanner';
 import { ShutterButton } from './ShutterButton';
@@ -47,7 +47,7 @@ export function SpotCamera({ onCapture, onError }: SpotCameraProps) {
 
   return (
     <View style={styles.screen}>
-      {isActive && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <camera.Viewfinder
         ref={viewfinderRef}
         isActive={isActive}

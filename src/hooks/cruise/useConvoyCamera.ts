@@ -4,7 +4,7 @@ import type { Convoy } from '../../services/cruise/convoy';
 import { getEnclosingRegion, type MapRegion } from '../../utils/geo';
 
 /** `manual` leaves the map where the user dragged it. */
-export type CameraMode = 'convoy' | 'me' | 'manual';
+type CameraMode = 'convoy' | 'me' | 'manual';
 
 interface ConvoyCamera {
   mapRef: RefObject<MapHandle | null>;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { buildCatalogModel, buildSpot } from '../../../dev/testing/fixtures/spots';
+import { buildCatalogModel, buildSpot } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { CatalogModelScreen } from './CatalogModelScreen';
 

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createTestRuntime, type TestRuntime } from '../../../dev/testing/createTestRuntime';
 import { createRefusal } from '../../../dev/testing/FakeHttpClient';
-import { buildCatalogModel, buildSpot } from '../../../dev/testing/fixtures/spots';
+import { buildCatalogModel, buildSpot } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { fixReceived } from '../../store/deviceSlice';
 import { SpotFormScreen } from './SpotFormScreen';

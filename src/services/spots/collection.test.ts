@@ -1,4 +1,4 @@
-import { buildCatalogModel } from '../../../dev/testing/fixtures/spots';
+import { buildCatalogModel } from '../../../dev/testing/fixtures';
 import {
   buildCollectionItems,
   filterCollectionItems,

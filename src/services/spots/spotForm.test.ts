@@ -1,4 +1,4 @@
-import { buildCatalogModel } from '../../../dev/testing/fixtures/spots';
+import { buildCatalogModel } from '../../../dev/testing/fixtures';
 import { createSpotFormSchema } from './spotForm';
 
 const NOW = new Date('2027-01-09T14:00:00Z');

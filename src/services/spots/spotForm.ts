@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CatalogModel } from '../api/generated/endpoints';
 
-export interface SpotFormValues {
+interface SpotFormValues {
   year: string;
 }
 
