@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useDistanceLabel } from '../../hooks/meets/useDistanceLabel';
 import type { MeetSummary } from '../../services/api/generated/endpoints';
-import { size } from '../../theme';
 import { formatNumber } from '../../utils/locale';
 import { formatMeetTime, getMeetStatus } from '../../utils/meetTime';
 import { joinDetails } from '../../utils/text';
