@@ -1,7 +1,6 @@
-import { z } from 'zod';
-import { idSchema } from '../../http/fields.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
+import { carParamsSchema } from '../garage/garage.schemas.ts';
 import {
   assistantMessagePageSchema,
   assistantStatusSchema,
@@ -19,8 +18,6 @@ import {
   listMessages,
   setConsent,
 } from './assistant.service.ts';
-
-const carParamsSchema = z.object({ carId: idSchema });
 
 export const assistantRoutes = [
   defineRoute({

@@ -2,12 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import {
-  createClubThread,
-  getClubThreadId,
-  syncClubThreadRoom,
-} from '../messages/clubThreads.service.ts';
+import { getClubThreadId, syncClubThreadRoom } from '../messages/clubThreads.service.ts';
 import { getThreadRoom } from '../messages/threadRooms.ts';
+import { insertClubThread } from '../messages/threads.queries.ts';
 import { getAdministeredClub, getClub } from './clubAccess.service.ts';
 import { addClubMember } from './clubMembers.service.ts';
 import { deleteClub, insertClub, updateClub, type ClubRow } from './clubs.queries.ts';
@@ -16,7 +13,7 @@ import type { Club, ClubChanges, ClubInput } from './clubs.schemas.ts';
 /** Stores a club, its chat and its admin's membership. Does nothing if the id exists. */
 export async function storeClub(transaction: Queryable, club: ClubRow, now: Date): Promise<void> {
   if (await insertClub(transaction, club, now)) {
-    await createClubThread(transaction, club.id, now);
+    await insertClubThread(transaction, club.id, now);
     await addClubMember(transaction, { clubId: club.id, userId: club.adminId }, now);
   }
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/fields.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
+import { userParamsSchema } from '../people/people.schemas.ts';
 import { deleteCar, selectOwnCar } from './cars.queries.ts';
 import {
   carDetailSchema,
   carInputSchema,
+  carParamsSchema,
   carSchema,
   carSummaryPageSchema,
   deletionQuerySchema,
@@ -17,7 +18,6 @@ import { applyDeletion } from './lastWriteWins.ts';
 import { partRoutes } from './parts.routes.ts';
 
 const tags = ['Garage'];
-const carParams = z.object({ carId: idSchema });
 
 export const garageRoutes = [
   defineRoute({
@@ -35,7 +35,7 @@ export const garageRoutes = [
     tags: [...tags, 'People'],
     method: 'get',
     path: '/users/{userId}/cars',
-    params: z.object({ userId: idSchema }),
+    params: userParamsSchema,
     query: pageQuerySchema,
     response: carSummaryPageSchema,
     handle: ({ userId, params, query }, context) =>
@@ -47,7 +47,7 @@ export const garageRoutes = [
     tags: [...tags, 'People'],
     method: 'get',
     path: '/cars/{carId}',
-    params: carParams,
+    params: carParamsSchema,
     response: carDetailSchema,
     handle: ({ userId, params }, context) => getCarDetail(context, userId, params.carId),
   }),
@@ -57,7 +57,7 @@ export const garageRoutes = [
     tags,
     method: 'put',
     path: '/cars/{carId}',
-    params: carParams,
+    params: carParamsSchema,
     body: carInputSchema,
     response: z.union([carSchema, tombstoneSchema]),
     handle: ({ userId, params, body }, context) =>
@@ -69,7 +69,7 @@ export const garageRoutes = [
     tags,
     method: 'delete',
     path: '/cars/{carId}',
-    params: carParams,
+    params: carParamsSchema,
     query: deletionQuerySchema,
     response: z.union([carSchema, tombstoneSchema]),
     handle: ({ userId, params, query }, context) =>

@@ -23,6 +23,8 @@ export const modCategorySchema = z
   .enum(['engine', 'suspension', 'wheels', 'exterior', 'interior', 'electronics', 'other'])
   .meta({ id: 'ModCategory' });
 
+export const carParamsSchema = z.object({ carId: idSchema });
+
 const carFields = {
   year: z.int().min(LIMITS.carMinYear).max(LIMITS.carMaxYear),
   make: nameSchema,

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { HttpError, NotFoundError } from '../../http/errors.ts';
+import { FieldError, HttpError, NotFoundError } from '../../http/errors.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { LIMITS } from '../../limits.ts';
 import { selectIsPremium } from '../me/me.queries.ts';
@@ -92,4 +92,15 @@ export function saveCar(
       return saved;
     },
   });
+}
+
+/** An RSVP, a check-in or a post may name only a car of its own user. */
+export async function assertCarLinkable(
+  db: Queryable,
+  userId: string,
+  carId: string | null | undefined,
+): Promise<void> {
+  if (carId && !(await selectOwnCar(db, userId, carId))) {
+    throw new FieldError('carId', 'car_not_owned', `carId ${carId} is not a car of user ${userId}`);
+  }
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
 import {
+  carParamsSchema,
   deletionQuerySchema,
   modBatchResultSchema,
   modBatchSchema,
@@ -21,9 +22,9 @@ import { deletePhoto, selectOwnPhoto } from './photos.queries.ts';
 import { deleteWishItem, selectOwnWishItem } from './wishItems.queries.ts';
 
 const tags = ['Garage'];
-const modParams = z.object({ modId: idSchema });
-const wishItemParams = z.object({ wishItemId: idSchema });
-const photoParams = z.object({ photoId: idSchema });
+const modParamsSchema = z.object({ modId: idSchema });
+const wishItemParamsSchema = z.object({ wishItemId: idSchema });
+const photoParamsSchema = z.object({ photoId: idSchema });
 
 /** The records that belong to a car. */
 export const partRoutes = [
@@ -33,7 +34,7 @@ export const partRoutes = [
     tags,
     method: 'put',
     path: '/mods/{modId}',
-    params: modParams,
+    params: modParamsSchema,
     body: modInputSchema,
     response: z.union([modSchema, tombstoneSchema]),
     handle: ({ userId, params, body }, context) =>
@@ -45,7 +46,7 @@ export const partRoutes = [
     tags,
     method: 'patch',
     path: '/cars/{carId}/mods',
-    params: z.object({ carId: idSchema }),
+    params: carParamsSchema,
     body: modBatchSchema,
     response: modBatchResultSchema,
     handle: ({ userId, params, body }, context) =>
@@ -57,7 +58,7 @@ export const partRoutes = [
     tags,
     method: 'delete',
     path: '/mods/{modId}',
-    params: modParams,
+    params: modParamsSchema,
     query: deletionQuerySchema,
     response: z.union([modSchema, tombstoneSchema]),
     handle: ({ userId, params, query }, context) =>
@@ -74,7 +75,7 @@ export const partRoutes = [
     tags,
     method: 'put',
     path: '/wish-items/{wishItemId}',
-    params: wishItemParams,
+    params: wishItemParamsSchema,
     body: wishItemInputSchema,
     response: z.union([wishItemSchema, tombstoneSchema]),
     handle: ({ userId, params, body }, context) =>
@@ -86,7 +87,7 @@ export const partRoutes = [
     tags,
     method: 'delete',
     path: '/wish-items/{wishItemId}',
-    params: wishItemParams,
+    params: wishItemParamsSchema,
     query: deletionQuerySchema,
     response: z.union([wishItemSchema, tombstoneSchema]),
     handle: ({ userId, params, query }, context) =>
@@ -103,7 +104,7 @@ export const partRoutes = [
     tags,
     method: 'put',
     path: '/garage-photos/{photoId}',
-    params: photoParams,
+    params: photoParamsSchema,
     body: photoInputSchema,
     response: z.union([photoSchema, tombstoneSchema]),
     handle: ({ userId, params, body }, context) =>
@@ -115,7 +116,7 @@ export const partRoutes = [
     tags,
     method: 'delete',
     path: '/garage-photos/{photoId}',
-    params: photoParams,
+    params: photoParamsSchema,
     query: deletionQuerySchema,
     response: z.union([photoSchema, tombstoneSchema]),
     handle: ({ userId, params, query }, context) =>

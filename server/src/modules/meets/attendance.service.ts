@@ -1,12 +1,12 @@
 import { isBefore, subMinutes } from 'date-fns';
 import type { AppContext } from '../../context.ts';
 import { getDistanceMeters } from '../../geo.ts';
-import { FieldError, HttpError } from '../../http/errors.ts';
+import { HttpError } from '../../http/errors.ts';
 import type { Coordinates } from '../../http/fields.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { LIMITS } from '../../limits.ts';
 import { getMeetRoom } from '../../realtime/rooms.ts';
-import { selectOwnCar } from '../garage/cars.queries.ts';
+import { assertCarLinkable } from '../garage/garage.service.ts';
 import {
   deleteRsvp,
   selectAttendees,
@@ -35,16 +35,6 @@ async function publishCheckIn(context: AppContext, userId: string, meetId: strin
   return meet;
 }
 
-async function assertOwnCar(
-  { db }: AppContext,
-  userId: string,
-  carId: string | null,
-): Promise<void> {
-  if (carId && !(await selectOwnCar(db, userId, carId))) {
-    throw new FieldError('carId', 'car_not_owned', `carId ${carId} is not a car of user ${userId}`);
-  }
-}
-
 function assertCanCheckIn(meet: Meet, coordinates: Coordinates, now: Date): void {
   assertNotEnded(meet);
   const opensAt = subMinutes(meet.startAt, LIMITS.checkInLeadMinutes);
@@ -68,7 +58,7 @@ export async function saveRsvp(
   { carId = null }: RsvpInput,
 ): Promise<Meet> {
   assertNotEnded(await getMeet(context, userId, meetId));
-  await assertOwnCar(context, userId, carId);
+  await assertCarLinkable(context.db, userId, carId);
   await upsertRsvp(context.db, { meetId, userId, carId, at: context.clock.now() });
   return publishPresence(context, userId, meetId);
 }
@@ -90,7 +80,7 @@ export async function checkInUser(
 ): Promise<Meet> {
   const now = context.clock.now();
   assertCanCheckIn(await getMeet(context, userId, meetId), coordinates, now);
-  await assertOwnCar(context, userId, carId);
+  await assertCarLinkable(context.db, userId, carId);
   await upsertCheckIn(context.db, { meetId, userId, carId, at: now });
   return publishCheckIn(context, userId, meetId);
 }
@@ -111,7 +101,7 @@ export async function changeCar(
   { carId = null }: RsvpInput,
 ): Promise<Meet> {
   assertNotEnded(await getMeet(context, userId, meetId));
-  await assertOwnCar(context, userId, carId);
+  await assertCarLinkable(context.db, userId, carId);
   await updateAttendeeCar(context.db, { meetId, userId, carId });
   return publishCheckIn(context, userId, meetId);
 }

@@ -1,3 +1,4 @@
+import { buildInstantSql } from '../../db/instants.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { buildVisibilitySql } from '../../db/visibility.ts';
 import type { Meet, MeetSummary } from './meets.schemas.ts';
@@ -8,11 +9,6 @@ export type MeetRow = Omit<MeetSummary, 'status' | 'isCancelled' | 'rsvpCount' |
 const MEET_ROW_COLUMNS = `id, host_id AS "hostId", title, type, lat, lng, place_name AS "placeName",
   time_zone AS "timeZone", start_at AS "startAt", end_at AS "endAt", description, visibility,
   repeats_weekly AS "repeatsWeekly"`;
-
-/** Formats in SQL, which is faster than pg's parser and gives the same text inside a JSON value. */
-function buildInstantSql(column: string): string {
-  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** The visibility rule for the table `meets`. */
 export function buildMeetVisibilitySql(viewerId: string): string {

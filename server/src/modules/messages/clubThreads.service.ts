@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/pool.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { deleteMember, insertMembers, selectMemberThreadIds } from './members.queries.ts';
 import { addToThreadRoom, removeFromThreadRoom } from './threadRooms.ts';
-import { insertClubThread, selectClubThreadId } from './threads.queries.ts';
+import { selectClubThreadId } from './threads.queries.ts';
 
 export async function getClubThreadId(db: Queryable, clubId: string): Promise<string> {
   const threadId = await selectClubThreadId(db, clubId);
@@ -11,15 +11,6 @@ export async function getClubThreadId(db: Queryable, clubId: string): Promise<st
     throw new NotFoundError('club', clubId);
   }
   return threadId;
-}
-
-/** Creates the club's chat, without members. */
-export async function createClubThread(
-  transaction: Queryable,
-  clubId: string,
-  now: Date,
-): Promise<void> {
-  await insertClubThread(transaction, clubId, now);
 }
 
 export async function addClubThreadMember(

@@ -1,3 +1,4 @@
+import { buildInstantSql } from '../../db/instants.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { escapeLikePattern } from '../../db/search.ts';
@@ -22,7 +23,7 @@ const LAST_MESSAGE_SQL = `SELECT json_build_object(
     'id', id, 'text', text, 'hasMeet', has_meet,
     'sender', (SELECT summary FROM user_summaries WHERE id = sender_id),
     'mediaType', (SELECT type FROM media WHERE url = media_url),
-    'sentAt', to_char(sent_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+    'sentAt', ${buildInstantSql('sent_at')})
   FROM messages
   WHERE thread_id = thread.id AND ${buildNotBlockedSql('$1', 'sender_id')}
   ORDER BY sequence DESC

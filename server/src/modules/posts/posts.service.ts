@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/pool.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { FieldError, HttpError, NotFoundError } from '../../http/errors.ts';
 import { getLockedClub } from '../clubs/clubAccess.service.ts';
-import { selectOwnCar } from '../garage/cars.queries.ts';
+import { assertCarLinkable } from '../garage/garage.service.ts';
 import { attachMedia } from '../media/media.service.ts';
 import { selectVisibleMeet } from '../meets/meets.queries.ts';
 import type { Meet } from '../meets/meets.schemas.ts';
@@ -74,13 +74,7 @@ export async function createPost(
   input: PostInput,
 ): Promise<Post> {
   const { id = randomUUID(), carId, clubId, meetId, media } = input;
-  if (carId && !(await selectOwnCar(context.db, authorId, carId))) {
-    throw new FieldError(
-      'carId',
-      'car_not_owned',
-      `carId ${carId} is not a car of user ${authorId}`,
-    );
-  }
+  await assertCarLinkable(context.db, authorId, carId);
   const meet = meetId ? await getLinkedMeet(context, authorId, meetId) : undefined;
   const kind = input.kind ?? derivePostKind(input, meet);
 

@@ -8,11 +8,6 @@ const SPOTS_SQL = `
          points_awarded AS "pointsAwarded", is_new_model AS "isNewModel"
   FROM spots`;
 
-/** Serializes one user's spots until the transaction ends. */
-export async function lockSpotter(transaction: Queryable, userId: string): Promise<void> {
-  await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-}
-
 export async function selectOwnSpot(
   db: Queryable,
   userId: string,

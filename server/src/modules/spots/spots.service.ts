@@ -4,13 +4,13 @@ import { runTransaction } from '../../db/transaction.ts';
 import { getDistanceMeters } from '../../geo.ts';
 import { HttpError, NotFoundError } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
+import { lockUser } from '../me/me.queries.ts';
 import { attachMedia } from '../media/media.service.ts';
 import { assertProductionYear, getCatalogModel } from './catalog.service.ts';
 import {
   deleteSpot,
   hasSpottedModel,
   insertSpot,
-  lockSpotter,
   selectOwnSpot,
   selectSpotsAfter,
 } from './spots.queries.ts';
@@ -53,7 +53,7 @@ export async function createSpot(
   assertProductionYear(model, input.year, now);
 
   return runTransaction(db, async transaction => {
-    await lockSpotter(transaction, userId);
+    await lockUser(transaction, userId);
     const existingSpot = await selectOwnSpot(transaction, userId, input.id);
     if (existingSpot) {
       return existingSpot;
@@ -87,7 +87,7 @@ export async function removeSpot(
   spotId: string,
 ): Promise<void> {
   await runTransaction(db, async transaction => {
-    await lockSpotter(transaction, userId);
+    await lockUser(transaction, userId);
     if (!(await deleteSpot(transaction, userId, spotId))) {
       throw new NotFoundError('spot', spotId);
     }
