@@ -4,7 +4,7 @@ import {
   upsertNotifications,
 } from '../../src/modules/notifications/notifications.queries.ts';
 import { upsertBlock } from '../../src/modules/people/blocks.queries.ts';
-import { buildFollowNotification } from '../../src/modules/people/followNotifications.ts';
+import { buildFollowNotification } from '../../src/modules/people/followNotifications.service.ts';
 import { selectMe } from '../../src/modules/me/me.queries.ts';
 import { MAIN_HANDLE } from './members.ts';
 import { getSeedUserId, type SeedContext } from './seedContext.ts';

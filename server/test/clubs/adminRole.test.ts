@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { transferAdminRoles } from '../../src/modules/clubs/clubSuccession.service.ts';
+import { transferAdminRoles } from '../../src/modules/clubs/clubs.queries.ts';
 import { addClubMember, createClub, createClubRequester, getClub } from '../support/clubs.ts';
 import { clock, db } from '../support/testServer.ts';
 

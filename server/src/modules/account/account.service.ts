@@ -3,7 +3,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
 import { endUserSessions } from '../auth/sessions.service.ts';
-import { transferAdminRoles } from '../clubs/clubSuccession.service.ts';
+import { transferAdminRoles } from '../clubs/clubs.queries.ts';
 import { leaveCurrentCruise } from '../cruises/cruiseAccess.service.ts';
 import { purgeDeletedMedia } from '../media/media.service.ts';
 import { cancelHostedMeets } from '../meets/hosting.service.ts';

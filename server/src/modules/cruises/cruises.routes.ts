@@ -1,6 +1,5 @@
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
-import { selectPastCruises } from './cruises.queries.ts';
 import {
   cruiseInputSchema,
   cruiseInviteSchema,
@@ -22,6 +21,7 @@ import {
   startCruise,
 } from './cruises.service.ts';
 import { getInvite, joinCruise, leaveCruise, removeMember, setSharing } from './members.service.ts';
+import { selectPastCruises } from './visibleCruises.queries.ts';
 
 const tags = ['Cruises'];
 

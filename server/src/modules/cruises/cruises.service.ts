@@ -6,12 +6,11 @@ import { isConstraintViolation } from '../../db/results.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { FieldError, HttpError, NotFoundError } from '../../http/errors.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { changeCruise } from './cruiseChanges.ts';
+import { changeCruise } from './cruiseChanges.service.ts';
 import {
   insertCruise,
   selectCruiseState,
   selectExpiredCruises,
-  selectVisibleCruise,
   updateCruiseToActive,
   updateCruiseToEnded,
   updateRoles,
@@ -25,6 +24,7 @@ import {
   type Membership,
 } from './members.queries.ts';
 import { getRouteLengthMeters } from './routeProgress.ts';
+import { selectVisibleCruise } from './visibleCruises.queries.ts';
 
 const MAX_DURATION_HOURS = 12;
 const INVITE_CODE_LENGTH = 6;

@@ -4,13 +4,8 @@ import { FieldError, HttpError, NotFoundError } from '../../http/errors.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { LIMITS } from '../../limits.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { changeCruise } from './cruiseChanges.ts';
-import {
-  selectInvite,
-  updateCruiseToEnded,
-  updateRoles,
-  type CruiseState,
-} from './cruises.queries.ts';
+import { changeCruise } from './cruiseChanges.service.ts';
+import { updateCruiseToEnded, updateRoles, type CruiseState } from './cruises.queries.ts';
 import type { Cruise, CruiseInvite, CruiseRoles } from './cruises.schemas.ts';
 import { addMember, assertLead, assertMember, getCruise } from './cruises.service.ts';
 import {
@@ -19,6 +14,7 @@ import {
   updateMemberSharing,
   type Membership,
 } from './members.queries.ts';
+import { selectInvite } from './visibleCruises.queries.ts';
 
 const FAILED_INVITE_CODE_LIMIT: RateLimit = {
   code: 'too_many_invite_codes',

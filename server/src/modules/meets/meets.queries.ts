@@ -55,6 +55,21 @@ export async function selectVisibleMeet(
   return rows[0];
 }
 
+export async function selectVisibleMeets(
+  db: Queryable,
+  viewerId: string,
+  meetIds: string[],
+  now: Date,
+): Promise<MeetSummary[]> {
+  const { rows } = await db.query<MeetSummary>(
+    `SELECT ${buildMeetSummaryColumnsSql('$3')}
+     FROM meets
+     WHERE meets.id = ANY ($2) AND ${buildMeetVisibilitySql('$1')}`,
+    [viewerId, meetIds, now],
+  );
+  return rows;
+}
+
 function getMeetParameters(meet: MeetRow): unknown[] {
   return [
     meet.id,

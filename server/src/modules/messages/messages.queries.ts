@@ -2,8 +2,7 @@ import type { Queryable } from '../../db/pool.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { buildNotBlockedSql } from '../../db/visibility.ts';
 import type { Page } from '../../http/pagination.ts';
-import { buildMeetSummaryColumnsSql, buildMeetVisibilitySql } from '../meets/meets.queries.ts';
-import type { MeetSummary } from '../meets/meets.schemas.ts';
+import { buildMeetVisibilitySql } from '../meets/meets.queries.ts';
 import type { Message, MessageInput, MessagePageQuery, MessageParams } from './messages.schemas.ts';
 
 /** A message whose meet is not yet resolved for a viewer. */
@@ -81,21 +80,6 @@ export async function selectMessages(
   );
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.sequence) : null };
-}
-
-export async function selectVisibleMeets(
-  db: Queryable,
-  viewerId: string,
-  meetIds: string[],
-  now: Date,
-): Promise<MeetSummary[]> {
-  const { rows } = await db.query<MeetSummary>(
-    `SELECT ${buildMeetSummaryColumnsSql('$3')}
-     FROM meets
-     WHERE meets.id = ANY ($2) AND ${buildMeetVisibilitySql('$1')}`,
-    [viewerId, meetIds, now],
-  );
-  return rows;
 }
 
 export interface Recipient {

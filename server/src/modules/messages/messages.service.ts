@@ -5,6 +5,7 @@ import { runTransaction } from '../../db/transaction.ts';
 import { HttpError, NotFoundError } from '../../http/errors.ts';
 import type { Page } from '../../http/pagination.ts';
 import { attachMedia } from '../media/media.service.ts';
+import { selectVisibleMeets } from '../meets/meets.queries.ts';
 import type { MeetSummary } from '../meets/meets.schemas.ts';
 import { deliverMessage } from './delivery.service.ts';
 import type { Membership } from './members.queries.ts';
@@ -14,11 +15,10 @@ import {
   selectMessages,
   selectOwnMessage,
   selectRecipients,
-  selectVisibleMeets,
   type MessageRow,
 } from './messages.queries.ts';
 import type { Message, MessageInput, MessagePageQuery, MessageParams } from './messages.schemas.ts';
-import { getMemberThread, lockMemberThread } from './threadAccess.ts';
+import { getMemberThread, lockMemberThread } from './threadAccess.service.ts';
 import { getThreadRoom } from './threadRooms.ts';
 
 async function listSharedMeets(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
+import { addGroupMembers, removeGroupMember, renameGroup } from './groups.service.ts';
 import { selectThreads, selectUnreadMessageCount } from './inbox.queries.ts';
 import { threadParamsSchema } from './messages.schemas.ts';
 import {
@@ -10,15 +11,7 @@ import {
   threadPageSchema,
   threadSchema,
 } from './threads.schemas.ts';
-import {
-  addGroupMembers,
-  createThread,
-  getThread,
-  markThreadRead,
-  removeGroupMember,
-  renameGroup,
-  setThreadMuted,
-} from './threads.service.ts';
+import { createThread, getThread, markThreadRead, setThreadMuted } from './threads.service.ts';
 
 // Inbox is what each message changes: the thread list and the unread count.
 const mutationTags = ['Threads', 'Inbox'];

@@ -6,7 +6,7 @@ import { separateBlockedUsers } from '../cruises/cruiseAccess.service.ts';
 import { withdrawAttendanceBetween } from '../meets/attendance.queries.ts';
 import { revalidateMeetRooms } from '../meets/meetAccess.service.ts';
 import { upsertBlock, type BlockKey } from './blocks.queries.ts';
-import { deleteRequestNotifications } from './followNotifications.ts';
+import { deleteRequestNotifications } from './followNotifications.service.ts';
 import { deleteFollow } from './follows.queries.ts';
 import { lockUserPair } from './people.queries.ts';
 import { assertDifferentUsers } from './people.service.ts';

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { revalidateMeetRooms } from '../meets/meetAccess.service.ts';
-import { deleteRequestNotifications, notifyFollowEvent } from './followNotifications.ts';
+import { deleteRequestNotifications, notifyFollowEvent } from './followNotifications.service.ts';
 import {
   deleteFollow,
   insertFollow,
