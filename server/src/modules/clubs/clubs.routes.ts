@@ -1,7 +1,7 @@
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { getClub } from './clubAccess.service.ts';
-import { clubMemberRoutes, MEMBERSHIP_TAGS } from './clubMembers.routes.ts';
+import { MEMBERSHIP_TAGS } from './clubMembers.routes.ts';
 import { selectMatchingClubs, selectOwnClubs } from './clubs.queries.ts';
 import {
   clubChangesSchema,
@@ -77,5 +77,4 @@ export const clubRoutes = [
     params: clubParamsSchema,
     handle: ({ userId, params }, context) => removeClub(context, userId, params.clubId),
   }),
-  ...clubMemberRoutes,
 ];

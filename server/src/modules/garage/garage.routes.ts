@@ -15,7 +15,6 @@ import {
 } from './garage.schemas.ts';
 import { getCarDetail, getGarage, listUserCars, saveCar } from './garage.service.ts';
 import { applyDeletion } from './lastWriteWins.ts';
-import { partRoutes } from './parts.routes.ts';
 
 const tags = ['Garage'];
 
@@ -80,5 +79,4 @@ export const garageRoutes = [
         deleteRecord: deleteCar,
       }),
   }),
-  ...partRoutes,
 ];

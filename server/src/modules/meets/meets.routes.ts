@@ -10,7 +10,6 @@ import {
   viewportQuerySchema,
 } from './meets.schemas.ts';
 import { getMeet } from './meets.service.ts';
-import { myMeetRoutes } from './myMeets.routes.ts';
 import { selectViewportMeets } from './viewport.queries.ts';
 
 const tags = ['Meets'];
@@ -70,5 +69,4 @@ export const meetRoutes = [
     response: meetSchema,
     handle: ({ userId, params, body }, context) => cancelMeet(context, userId, params.meetId, body),
   }),
-  ...myMeetRoutes,
 ];

@@ -6,10 +6,8 @@ import {
   threadParamsSchema,
 } from './messages.schemas.ts';
 import { deleteMessage, listMessages } from './messages.service.ts';
-import { threadRoutes } from './threads.routes.ts';
 
 export const messageRoutes = [
-  ...threadRoutes,
   defineRoute({
     operationId: 'listMessages',
     summary: "List a thread's messages, the newest first",

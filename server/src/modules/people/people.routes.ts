@@ -2,7 +2,6 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { deleteBlock, selectBlockedPeople } from './blocks.queries.ts';
 import { blockUser } from './blocks.service.ts';
-import { followRoutes } from './follows.routes.ts';
 import {
   personPageSchema,
   profileSchema,
@@ -48,7 +47,6 @@ export const peopleRoutes = [
     response: profileSchema,
     handle: ({ userId, params }, context) => getProfile(context, userId, params.userId),
   }),
-  ...followRoutes,
   defineRoute({
     operationId: 'listBlockedUsers',
     summary: 'List the blocked users, newest first',

@@ -1,6 +1,4 @@
 import { defineRoute } from '../../http/route.ts';
-import { commentRoutes } from './comments.routes.ts';
-import { postListRoutes } from './postLists.routes.ts';
 import { deleteLike } from './posts.queries.ts';
 import { postInputSchema, postParamsSchema, postSchema } from './posts.schemas.ts';
 import { createPost, getPost, likePost, removePost } from './posts.service.ts';
@@ -59,6 +57,4 @@ export const postRoutes = [
     params: postParamsSchema,
     handle: ({ userId, params }, { db }) => deleteLike(db, params.postId, userId),
   }),
-  ...postListRoutes,
-  ...commentRoutes,
 ];
