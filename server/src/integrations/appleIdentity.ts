@@ -10,7 +10,7 @@ import {
 } from 'jose';
 import { z } from 'zod';
 
-export const APPLE_ISSUER = 'https://appleid.apple.com';
+const APPLE_ISSUER = 'https://appleid.apple.com';
 export const DEFAULT_APPLE_CLIENT_ID = 'com.hoodpin.app';
 
 const REQUEST_TIMEOUT_MS = 5000;

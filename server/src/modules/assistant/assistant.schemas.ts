@@ -19,7 +19,7 @@ const suggestionSchema = z
   })
   .meta({ id: 'PartSuggestion' });
 
-export const assistantMessageSchema = z
+const assistantMessageSchema = z
   .object({
     id: idSchema,
     carId: idSchema,
@@ -64,7 +64,6 @@ export const explanationSchema = z
   .object({ code: z.string(), text: z.string() })
   .meta({ id: 'TroubleCodeExplanation' });
 
-export type PartSuggestion = z.output<typeof suggestionSchema>;
 export type AssistantMessage = z.output<typeof assistantMessageSchema>;
 export type ReplyContent = Pick<AssistantMessage, 'text' | 'suggestions'>;
 export type Exchange = z.output<typeof exchangeSchema>;

@@ -2,11 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from '../../limits.ts';
 import { meSchema } from '../me/me.schemas.ts';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
-export const passwordSchema = z
-  .string()
-  .min(LIMITS.passwordMinLength)
-  .max(LIMITS.passwordMaxLength);
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+const passwordSchema = z.string().min(LIMITS.passwordMinLength).max(LIMITS.passwordMaxLength);
 
 export const registrationSchema = z.object({ email: emailSchema, password: passwordSchema });
 export const credentialsSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const liveryIdSchema = z
+const liveryIdSchema = z
   .enum(['endurance', 'heritage', 'rally', 'checkered', 'midnight', 'sunset', 'apex', 'carbon'])
   .meta({ id: 'LiveryId' });
 
