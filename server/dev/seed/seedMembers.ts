@@ -1,5 +1,6 @@
 import { hash as hashPassword } from '@node-rs/argon2';
 import { addYears, subDays, subHours } from 'date-fns';
+import { insertFollow } from '../../src/modules/people/follows.queries.ts';
 import { MAIN_HANDLE, MEMBERS, PRIVATE_HANDLES, TEST_PASSWORD } from './members.ts';
 import { getSeedUserId, type SeedContext } from './seedContext.ts';
 
@@ -30,15 +31,12 @@ export async function seedMembers({ db, now }: SeedContext): Promise<void> {
       (member, index) => member !== follower && (index < 6 || (index + followerIndex) % 2 === 0),
     );
     for (const [index, followee] of followees.entries()) {
-      await db.query(
-        `INSERT INTO follows (follower_id, followee_id, status, created_at)
-         VALUES ($1, $2, 'accepted', $3)`,
-        [
-          getSeedUserId(follower.handle),
-          getSeedUserId(followee.handle),
-          subHours(now, 30 * followerIndex + index),
-        ],
-      );
+      await insertFollow(db, {
+        followerId: getSeedUserId(follower.handle),
+        followeeId: getSeedUserId(followee.handle),
+        status: 'accepted',
+        createdAt: subHours(now, 30 * followerIndex + index),
+      });
     }
   }
 }

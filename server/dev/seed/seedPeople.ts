@@ -6,6 +6,8 @@ import {
 import { upsertBlock } from '../../src/modules/people/blocks.queries.ts';
 import { buildFollowNotification } from '../../src/modules/people/followNotifications.service.ts';
 import { selectMe } from '../../src/modules/me/me.queries.ts';
+import { insertFollow } from '../../src/modules/people/follows.queries.ts';
+import type { FollowStatus } from '../../src/modules/people/people.schemas.ts';
 import { MAIN_HANDLE } from './members.ts';
 import { getSeedUserId, type SeedContext } from './seedContext.ts';
 import { seedImage } from './seedImage.ts';
@@ -17,7 +19,7 @@ const AVATAR_IMAGE_NAMES = {
   theo_wagon: 'wagon-green-garage',
 };
 
-const FOLLOWS: [followerHandle: string, followeeHandle: string, status: string][] = [
+const FOLLOWS: [followerHandle: string, followeeHandle: string, status: FollowStatus][] = [
   [MAIN_HANDLE, 'nina_r34', 'accepted'],
   [MAIN_HANDLE, 'elise_k', 'pending'],
   ['maya_964', 'nina_r34', 'accepted'],
@@ -49,15 +51,12 @@ async function seedAvatars(context: SeedContext): Promise<void> {
 
 async function seedPrivateFollows({ db, now }: SeedContext): Promise<void> {
   for (const [index, [followerHandle, followeeHandle, status]] of FOLLOWS.entries()) {
-    await db.query(
-      'INSERT INTO follows (follower_id, followee_id, status, created_at) VALUES ($1, $2, $3, $4)',
-      [
-        getSeedUserId(followerHandle),
-        getSeedUserId(followeeHandle),
-        status,
-        subHours(now, index + 1),
-      ],
-    );
+    await insertFollow(db, {
+      followerId: getSeedUserId(followerHandle),
+      followeeId: getSeedUserId(followeeHandle),
+      status,
+      createdAt: subHours(now, index + 1),
+    });
   }
 }
 
