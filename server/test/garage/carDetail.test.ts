@@ -84,3 +84,14 @@ describe('prices, totals, odometer readings and notes', () => {
     );
   });
 });
+
+it('names the car in its mods and wishlist items', async () => {
+  const user = await createUser();
+  const { id: carId } = await createCar(user);
+  await createMod(user, carId);
+  await user.put(`/wish-items/${randomUUID()}`, buildWishItemInput(carId)).expect(200);
+
+  const response = await user.get(`/cars/${carId}`);
+
+  expect(response.body).toMatchObject({ mods: [{ carId }], wishItems: [{ carId }] });
+});

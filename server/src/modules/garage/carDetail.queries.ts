@@ -44,7 +44,8 @@ export async function selectVisibleMods(
   { includesPrices }: Disclosure,
 ): Promise<VisibleMod[]> {
   const { rows } = await db.query<VisibleMod>(
-    `SELECT id, name, category, currency, date, coalesce(photos.urls, '{}') AS "photoUrls",
+    `SELECT id, car_id AS "carId", name, category, currency, date,
+       coalesce(photos.urls, '{}') AS "photoUrls",
             CASE WHEN $2 THEN price_cents END AS "priceCents",
             CASE WHEN $2 THEN odometer_meters END AS "odometerMeters",
             CASE WHEN $2 THEN notes END AS notes
@@ -64,7 +65,7 @@ export async function selectVisibleWishItems(
   { includesPrices }: Disclosure,
 ): Promise<VisibleWishItem[]> {
   const { rows } = await db.query<VisibleWishItem>(
-    `SELECT id, name, category, currency, source, priority,
+    `SELECT id, car_id AS "carId", name, category, currency, source, priority,
             CASE WHEN $2 THEN est_price_cents END AS "estPriceCents",
             CASE WHEN $2 THEN notes END AS notes
      FROM wish_items WHERE car_id = $1

@@ -143,12 +143,12 @@ export const garageSchema = z
   .meta({ id: 'Garage' });
 
 const visibleModSchema = modSchema
-  .omit({ carId: true, updatedAt: true })
+  .omit({ updatedAt: true })
   .extend({ priceCents: priceCentsSchema.nullable(), photoUrls: z.array(z.string()) })
   .meta({ id: 'VisibleMod' });
 
 const visibleWishItemSchema = wishItemSchema
-  .omit({ carId: true, updatedAt: true })
+  .omit({ updatedAt: true })
   .meta({ id: 'VisibleWishItem' });
 
 /** Prices, totals, odometer readings and notes are null where the viewer may not see them. */
