@@ -1,6 +1,5 @@
 import {
   Conversion,
-  EncodedPacketSink,
   FilePathSource,
   FilePathTarget,
   Input,
