@@ -97,10 +97,9 @@ function createValidArbitrary(
   }
   switch ([schema.type].flat()[0]) {
     case 'object': {
-      const entries = Object.entries(schema.properties ?? {}).map(([name, child]) => [
-        name,
-        createChild(child, name),
-      ]);
+      const entries = Object.entries(schema.properties ?? {}).map(
+        ([name, child]) => [name, createChild(child, name)] as const,
+      );
       return fc.record(Object.fromEntries(entries), {
         requiredKeys: schema.required ?? [],
         noNullPrototype: true,
