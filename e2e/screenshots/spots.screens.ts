@@ -54,9 +54,9 @@ test('leaderboard states', async ({ openDevice }) => {
     displayName: 'Maximiliane von Hohenzollern-Sigmaringen',
     avatarUrl: null,
   };
-  const emptyLeaderboard = { entries: [], ownScore: { rank: null, points: 0 }, endsAt: null };
+  const emptyLeaderboard = { items: [], ownScore: { rank: null, points: 0 }, endsAt: null };
   const largeLeaderboard = {
-    entries: [
+    items: [
       { rank: 1, points: 1_284_500, user },
       { rank: 1, points: 1_284_500, user: null },
       { rank: 3, points: 998_125, user },

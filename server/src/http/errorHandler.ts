@@ -1,7 +1,10 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
+import pg from 'pg';
 import type { Logger } from 'pino';
 import { LIMITS } from '../limits.ts';
 import { HttpError } from './errors.ts';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Express and its body parser report a bad request as an Error with a 4xx `status`. */
 function isClientError(error: unknown): error is Error & { status: number } {
@@ -22,6 +25,13 @@ export function convertToHttpError(error: unknown, logger: Logger): HttpError {
     return error.status === 413
       ? new HttpError(413, 'body_too_large', `request body exceeds ${LIMITS.jsonBodyBytes} bytes`)
       : new HttpError(error.status, 'malformed_request', error.message);
+  }
+  if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
+    return new HttpError(
+      409,
+      'referenced_record_deleted',
+      `a record that ${error.table} references was deleted during the request`,
+    );
   }
   logger.error({ err: error }, 'unexpected error');
   return new HttpError(500, 'internal_error', 'unexpected server error');

@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
+import { runTransaction } from '../../src/db/transaction.ts';
 import { anonymousClient, createUser } from '../support/clients.ts';
+import { createCar } from '../support/garage.ts';
+import { createMeet } from '../support/meets.ts';
+import { db } from '../support/testServer.ts';
 
 it('reports a healthy database', async () => {
   expect((await anonymousClient.get('/health')).body).toEqual({ status: 'ok' });
@@ -20,6 +24,26 @@ it('answers 413 and names the limit for a body over 256 KB', async () => {
 
   expect(response.status).toBe(413);
   expect(response.body.message).toContain('262144');
+});
+
+it('answers 409 if a referenced record is deleted during the request', async () => {
+  const [meet, user] = [await createMeet(), await createUser()];
+  const car = await createCar(user);
+  const countWaitingLocks = async () =>
+    (
+      await db.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      )
+    ).rowCount;
+
+  const { response } = await runTransaction(db, async transaction => {
+    await transaction.query('DELETE FROM cars WHERE id = $1', [car.id]);
+    const pendingResponse = user.put(`/meets/${meet.id}/rsvp`, { carId: car.id }).then();
+    await expect.poll(countWaitingLocks).toBe(1);
+    return { response: pendingResponse };
+  });
+
+  expect((await response).status).toBe(409);
 });
 
 it('answers 404 in JSON to an unknown path', async () => {

@@ -91,6 +91,6 @@ describe.each([
   });
 
   it.each(['week', 'all'] as const)('removes the points from period %s', async period => {
-    expect((await getLeaderboard(await createUser(), period)).entries).toEqual([]);
+    expect((await getLeaderboard(await createUser(), period)).items).toEqual([]);
   });
 });

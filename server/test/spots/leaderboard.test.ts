@@ -22,9 +22,9 @@ describe.each(['week', 'all'] as const)('period %s', period => {
     await createSpotter('epic');
     const viewer = await createSpotter('epic');
 
-    const { entries, ownScore } = await getLeaderboard(viewer, period);
+    const { items, ownScore } = await getLeaderboard(viewer, period);
 
-    expect(entries.map(entry => entry.rank)).toEqual([1, 2, 2, 4]);
+    expect(items.map(entry => entry.rank)).toEqual([1, 2, 2, 4]);
     expect(ownScore).toEqual({ rank: 2, points: 50 });
   });
 
@@ -37,9 +37,9 @@ describe.each(['week', 'all'] as const)('period %s', period => {
       clock.now(),
     ]);
 
-    const { entries, ownScore } = await getLeaderboard(await createSpotter('uncommon'), period);
+    const { items, ownScore } = await getLeaderboard(await createSpotter('uncommon'), period);
 
-    expect(entries).toHaveLength(100);
+    expect(items).toHaveLength(100);
     expect(ownScore).toEqual({ rank: 121, points: 10 });
   });
 
@@ -53,9 +53,9 @@ describe.each(['week', 'all'] as const)('period %s', period => {
   it("keeps a private user's rank without identifying the user", async () => {
     await createSpot(await createUser({ isPrivate: true }));
 
-    const { entries } = await getLeaderboard(await createUser(), period);
+    const { items } = await getLeaderboard(await createUser(), period);
 
-    expect(entries).toEqual([{ rank: 1, points: 100, user: null }]);
+    expect(items).toEqual([{ rank: 1, points: 100, user: null }]);
   });
 
   it('omits a suspended user', async () => {
@@ -63,7 +63,7 @@ describe.each(['week', 'all'] as const)('period %s', period => {
 
     const leaderboard = await getLeaderboard(await createSpotter('rare'), period);
 
-    expect(leaderboard).toMatchObject({ entries: [{ points: 25 }], ownScore: { rank: 1 } });
+    expect(leaderboard).toMatchObject({ items: [{ points: 25 }], ownScore: { rank: 1 } });
   });
 });
 

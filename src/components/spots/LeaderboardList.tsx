@@ -23,7 +23,7 @@ function describePeriod(endsAt: string | null, nowMs: number): string {
 }
 
 export function LeaderboardList({
-  leaderboard: { entries, endsAt },
+  leaderboard: { items: entries, endsAt },
   onRefresh,
 }: LeaderboardListProps) {
   const refreshProps = usePullToRefresh(onRefresh);

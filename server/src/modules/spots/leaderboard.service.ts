@@ -20,7 +20,7 @@ export async function getLeaderboard(
   const weekStart = getWeekStart(clock.now());
   const periodStart = period === 'week' ? weekStart.toISOString() : ALL_TIME_START;
   return {
-    entries: await selectTopEntries(db, periodStart, viewerId),
+    items: await selectTopEntries(db, periodStart, viewerId),
     ownScore: await selectScore(db, periodStart, viewerId),
     endsAt: period === 'week' ? addHours(weekStart, WEEK_HOURS).toISOString() : null,
   };

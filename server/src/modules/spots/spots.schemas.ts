@@ -88,7 +88,7 @@ const scoreSchema = z
 
 export const leaderboardSchema = z
   .object({
-    entries: z.array(leaderboardEntrySchema),
+    items: z.array(leaderboardEntrySchema),
     ownScore: scoreSchema,
     endsAt: instantSchema.nullable(),
   })
