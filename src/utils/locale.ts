@@ -1,3 +1,5 @@
+import { getSupportedTimeZone } from './timeZone';
+
 export const DEVICE_LOCALE = new Intl.DateTimeFormat().resolvedOptions().locale;
 
 // Constructing an Intl formatter is far slower than using one, so each is built once.
@@ -21,7 +23,9 @@ export function formatDate(
   options: Intl.DateTimeFormatOptions,
 ): string {
   const key = JSON.stringify(options);
-  const dateFormat = dateFormats.get(key) ?? new Intl.DateTimeFormat(DEVICE_LOCALE, options);
+  const timeZone = options.timeZone && getSupportedTimeZone(options.timeZone);
+  const dateFormat =
+    dateFormats.get(key) ?? new Intl.DateTimeFormat(DEVICE_LOCALE, { ...options, timeZone });
   dateFormats.set(key, dateFormat);
   return dateFormat.format(new Date(instant));
 }

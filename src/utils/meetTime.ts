@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns';
-import { toZonedTime } from 'date-fns-tz';
 import type { MeetSummary } from '../services/api/generated/endpoints';
 import { formatDate } from './locale';
 import { formatDuration, formatTime } from './time';
+import { convertToWallClock } from './timeZone';
 
 export type MeetSchedule = Pick<MeetSummary, 'startAt' | 'endAt' | 'timeZone'>;
 
@@ -26,7 +26,10 @@ export function formatMeetTime(instant: string | number, timeZone: string): stri
 
 /** The number of calendar days from `nowMs` to the start, in the meet's zone. */
 export function getMeetDayOffset({ startAt, timeZone }: MeetSchedule, nowMs: number): number {
-  return differenceInCalendarDays(toZonedTime(startAt, timeZone), toZonedTime(nowMs, timeZone));
+  return differenceInCalendarDays(
+    convertToWallClock(startAt, timeZone),
+    convertToWallClock(nowMs, timeZone),
+  );
 }
 
 export function formatMeetDay(meet: MeetSchedule, nowMs: number): string {

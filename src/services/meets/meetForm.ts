@@ -1,10 +1,10 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { addHours, addWeeks, setDay, setHours, startOfDay } from 'date-fns';
-import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 import { z } from 'zod';
 import type { Coordinates } from '../../utils/geo';
 import { formatMeetTime } from '../../utils/meetTime';
 import { formatTime, HOUR_MS } from '../../utils/time';
+import { convertFromWallClock, convertToWallClock } from '../../utils/timeZone';
 import type { Meet, MeetType, MeetVisibility } from '../api/generated/endpoints';
 import { LIMITS } from '../api/generated/limits';
 import { MEET_ERROR_MESSAGES } from '../errorMessages/meets';
@@ -43,8 +43,8 @@ export const meetFormSchema = z
   .transform(({ coordinates, startAt, endAt, ...fields }) => ({
     ...fields,
     ...coordinates,
-    startAt: fromZonedTime(startAt, getTimeZoneAt(coordinates)).toISOString(),
-    endAt: fromZonedTime(endAt, getTimeZoneAt(coordinates)).toISOString(),
+    startAt: convertFromWallClock(startAt, getTimeZoneAt(coordinates)).toISOString(),
+    endAt: convertFromWallClock(endAt, getTimeZoneAt(coordinates)).toISOString(),
   }))
   .refine(meet => getDurationMs(meet) > 0, {
     path: ['endAt'],
@@ -104,22 +104,25 @@ export function getEditedMeetValues(meet: Meet): MeetFormValues {
     visibility,
     repeatsWeekly,
     coordinates: { lat, lng },
-    startAt: toZonedTime(meet.startAt, meet.timeZone),
-    endAt: toZonedTime(meet.endAt, meet.timeZone),
+    startAt: convertToWallClock(meet.startAt, meet.timeZone),
+    endAt: convertToWallClock(meet.endAt, meet.timeZone),
   };
 }
 
 /** The values of "Host again": the same weekday and local time, in a later week. */
 export function getRepeatedMeetValues(meet: Meet, now: Date): MeetFormValues {
   const values = getEditedMeetValues(meet);
-  const startAt = getNextWeeklyStart(addWeeks(values.startAt, 1), toZonedTime(now, meet.timeZone));
+  const startAt = getNextWeeklyStart(
+    addWeeks(values.startAt, 1),
+    convertToWallClock(now, meet.timeZone),
+  );
   return { ...values, ...moveStart(values, startAt), repeatsWeekly: false };
 }
 
 /** Explains the entered times if the place's clock differs from the phone's. */
 export function getTimeZoneHint(startAt: Date, place: Coordinates): string | undefined {
   const timeZone = getTimeZoneAt(place);
-  const startMs = fromZonedTime(startAt, timeZone).getTime();
+  const startMs = convertFromWallClock(startAt, timeZone).getTime();
   return startMs === startAt.getTime()
     ? undefined
     : `Times are local to the place: ${formatMeetTime(startMs, timeZone)} is ${formatTime(startMs)} for you.`;
