@@ -1,9 +1,10 @@
-import type { Mod, ModCategory } from '../services/api/generated/endpoints';
+import type { Mod } from '../services/api/generated/endpoints';
 import { LIMITS } from '../services/api/generated/limits';
 import { detectDateOrder, parseCsvDate, type DateOrder } from './csvDates';
 import { decodeText } from './decodeText';
 import type { UnitSystem } from './distance';
 import { formatNumber } from './locale';
+import { inferModCategory } from './modCategory';
 import { parseCsvTable, type CsvField, type CsvRow, type CsvTable } from './modCsvTable';
 import { detectUnits, parseOdometer } from './odometer';
 import { detectCurrency, parsePrice, type PriceFormat } from './price';
@@ -44,15 +45,6 @@ const REQUIRED_COLUMNS = [
 ] as const;
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum)\b/i;
 const MAX_QUOTED_LENGTH = 40;
-
-const CATEGORY_PATTERNS: [ModCategory, RegExp][] = [
-  ['engine', /\b(engine|exhaust|intake|turbo|drivetrain)/i],
-  ['suspension', /\b(suspension|chassis|handling)/i],
-  ['wheels', /\b(wheel|tire|tyre|brake)/i],
-  ['exterior', /\b(exterior|body|aero)/i],
-  ['interior', /\binterior/i],
-  ['electronics', /\b(electr|audio)/i],
-];
 
 const DEFECT_MESSAGES = {
   quote: "A quotation mark isn't closed, so the rows after it may be missing too.",
@@ -111,7 +103,7 @@ function parseRow(row: CsvRow, context: RowContext): CsvMod | CsvError {
 
   return {
     name: cells.name,
-    category: CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(cells.category))?.[0] ?? 'other',
+    category: inferModCategory(cells.category),
     priceCents,
     currency,
     date,

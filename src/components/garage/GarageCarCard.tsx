@@ -9,6 +9,7 @@ import {
   selectSyncStatus,
 } from '../../store/garage/garageSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme';
 import { formatCarName } from '../../utils/carName';
 import { formatNumber } from '../../utils/locale';
 import { formatMoney } from '../../utils/price';
@@ -95,4 +96,4 @@ export function GarageCarCard({ car }: { car: Car }) {
   );
 }
 
-const styles = StyleSheet.create({ footer: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ footer: { flexWrap: 'wrap', columnGap: spacing.md } });

@@ -34,7 +34,7 @@ export function GaragePlaceholder({ onAddCar, onRetry }: { onAddCar(): void; onR
   }
   if (isPulling) {
     return (
-      <Column role="progressbar" aria-label="Loading" gap="lg">
+      <Column accessible role="progressbar" aria-label="Loading" gap="lg">
         <CarCardSkeleton />
         <CarCardSkeleton />
       </Column>

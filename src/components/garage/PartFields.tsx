@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { PartFormValues } from '../../services/garage/partForms';
 import { fonts, radius } from '../../theme';
 import { MOD_CATEGORIES } from '../../theme/garage';
+import { inferModCategory } from '../../utils/modCategory';
 import { formatAmount } from '../../utils/price';
 import { Button, FormChipGroup, FormTextField } from '../ui';
 import { CurrencySheet } from './CurrencySheet';
@@ -22,7 +23,17 @@ export function PartFields({
 }) {
   const { control, setFocus } = useFormContext<PartFormValues>();
   const { field: currency } = useController({ control, name: 'currency' });
+  const { field: name } = useController({ control, name: 'name' });
+  const { field: category } = useController({ control, name: 'category' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  /** The category follows the name until the user chooses another. */
+  function changeName(text: string): void {
+    if (category.value === inferModCategory(name.value)) {
+      category.onChange(inferModCategory(text));
+    }
+    name.onChange(text);
+  }
 
   return (
     <>
@@ -31,6 +42,7 @@ export function PartFields({
         name="name"
         label="Name"
         placeholder="Cat-back exhaust"
+        onChangeText={changeName}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('price')}
       />

@@ -91,7 +91,7 @@ export function getPartFormValues(
   const currency = part?.currency ?? defaultCurrency;
   return {
     name: part?.name ?? '',
-    category: part?.category ?? 'engine',
+    category: part?.category ?? 'other',
     price: cents === null ? '' : formatAmount({ cents, currency }),
     currency,
     notes: part?.notes ?? '',
