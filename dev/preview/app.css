@@ -39,3 +39,9 @@ body,
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* The stack hides a covered screen with display: none. Its list would then mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

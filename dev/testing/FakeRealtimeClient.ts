@@ -3,7 +3,7 @@ import type { RealtimeClient, ServerEvents } from '../../src/services/realtime/r
 import { Listeners, type Unsubscribe } from '../../src/utils/listeners';
 
 export class FakeRealtimeClient implements RealtimeClient {
-  private readonly emitter = new EventEmitter();
+  private readonly emitter = new EventEmitter().setMaxListeners(0);
   private readonly connectionListeners = new Listeners<boolean>();
   readonly subscribeToConnection = this.connectionListeners.subscribe;
   readonly sendEvent = jest.fn();

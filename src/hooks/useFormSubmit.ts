@@ -7,6 +7,7 @@ import {
 } from 'react-hook-form';
 import { serializeApiError } from '../services/api/apiError';
 import { getErrorMessage } from '../services/errorMessages';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FormSubmit {
   submitForm(): Promise<void>;
@@ -25,6 +26,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
 ): FormSubmit {
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const isSubmittingRef = useRef(false);
+  useAnnouncement(errors.root?.message);
 
   function showFailure(error: unknown): void {
     const fieldName = Object.keys(serializeApiError(error).fieldErrors ?? {}).find(

@@ -3,7 +3,7 @@ import { Column, Skeleton } from '../ui';
 
 export function ConversationSkeleton() {
   return (
-    <Column role="progressbar" aria-label="Loading" gap="md">
+    <Column accessible role="progressbar" aria-label="Loading" gap="md">
       <Column align="flex-end">
         <Skeleton width="65%" height={42} borderRadius={radius.sheet} />
       </Column>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useUnits } from '../../hooks/usePreferences';
 import { isSplitGap, type Convoy } from '../../services/cruise/convoy';
 import { describeLostSignals, getMainGap } from '../../services/cruise/convoyText';
@@ -74,6 +75,7 @@ export function GapCard({ convoy }: { convoy: Convoy }) {
   const notice = getNotice(convoy, useAppSelector(selectIsSocketConnected));
   const { label, gapMeters } = getMainGap(convoy);
   const gap = gapMeters === null ? undefined : getDistanceParts(gapMeters, units);
+  useAnnouncement(notice?.message);
 
   return (
     <Card style={floatingShadow}>
@@ -94,7 +96,6 @@ export function GapCard({ convoy }: { convoy: Convoy }) {
       {notice && (
         <Row
           role="alert"
-          aria-live="polite"
           gap="sm"
           style={[styles.notice, { backgroundColor: colors[notice.fill] }]}
         >

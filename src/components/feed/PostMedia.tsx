@@ -15,10 +15,31 @@ function getAspectRatio({ width, height }: Media): number {
   return Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height));
 }
 
+/** Two photos keep their shapes side by side, because equal cells would cut a car in half. */
+function PhotoPair({ media }: { media: Media[] }) {
+  const styles = useStyles();
+  const aspectRatios = media.map(getAspectRatio);
+  const urls = media.map(item => item.url);
+  return (
+    <View
+      style={[styles.mosaic, { aspectRatio: aspectRatios.reduce((sum, ratio) => sum + ratio) }]}
+    >
+      {urls.map((url, index) => (
+        <Photo
+          key={index}
+          source={url}
+          gallery={urls}
+          label={`Photo ${index + 1} of 2`}
+          style={{ flex: aspectRatios[index] }}
+        />
+      ))}
+    </View>
+  );
+}
+
 function PhotoMosaic({ urls }: { urls: string[] }) {
   const styles = useStyles();
   const hiddenCount = urls.length - MOSAIC_PHOTO_COUNT;
-  const isPair = urls.length === 2;
   const [firstPhoto, ...sidePhotos] = urls
     .slice(0, MOSAIC_PHOTO_COUNT)
     .map((url, index) => (
@@ -27,14 +48,14 @@ function PhotoMosaic({ urls }: { urls: string[] }) {
         source={url}
         gallery={urls}
         label={`Photo ${index + 1} of ${urls.length}`}
-        isThumbnail={index > 0 && !isPair}
+        isThumbnail={index > 0}
         style={styles.cell}
       />
     ));
 
   return (
     <View style={styles.mosaic}>
-      <View style={isPair ? styles.cell : styles.wideCell}>{firstPhoto}</View>
+      <View style={styles.wideCell}>{firstPhoto}</View>
       <View style={styles.sideColumn}>
         {sidePhotos}
         {hiddenCount > 0 && (
@@ -52,7 +73,10 @@ export function PostMedia({ media }: { media: Media[] }) {
   if (!firstItem) {
     return null;
   }
-  if (media.length > 1) {
+  if (media.length === 2) {
+    return <PhotoPair media={media} />;
+  }
+  if (media.length > 2) {
     return <PhotoMosaic urls={media.map(item => item.url)} />;
   }
   const style = { aspectRatio: getAspectRatio(firstItem) };

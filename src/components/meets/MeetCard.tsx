@@ -53,7 +53,7 @@ export const MeetCard = memo(({ children, ...props }: MeetCardProps & { children
           <Text variant="bodyStrong" numberOfLines={2}>
             {meet.title}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
             {formatDetails(props, distanceLabel)}
           </Text>
         </Column>

@@ -3,7 +3,7 @@ import { Card, Column, Row, Skeleton } from '../ui';
 
 export function MeetCardSkeletons({ count }: { count: number }) {
   return (
-    <Column role="progressbar" aria-label="Loading" gap="sm">
+    <Column accessible role="progressbar" aria-label="Loading" gap="sm">
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row gap="md" padding="md">

@@ -35,7 +35,13 @@ export function PresentCars({ meet }: { meet: MeetSummary }) {
   return (
     <Row gap="xs" style={styles.row}>
       {cars.map(car => (
-        <View key={car.id} role="img" aria-label={formatCarName(car)} style={styles.carTile}>
+        <View
+          key={car.id}
+          accessible
+          role="img"
+          aria-label={formatCarName(car)}
+          style={styles.carTile}
+        >
           <CarImage car={car} height={TILE_HEIGHT} />
         </View>
       ))}

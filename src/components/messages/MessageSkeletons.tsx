@@ -11,7 +11,7 @@ const BUBBLES = [
 
 export function MessageSkeletons() {
   return (
-    <Column role="progressbar" aria-label="Loading" gap="sm">
+    <Column accessible role="progressbar" aria-label="Loading" gap="sm">
       {BUBBLES.map(({ align, width, height }) => (
         <Column key={width} align={align}>
           <Skeleton width={width} height={height} borderRadius={BUBBLE_RADIUS} />

@@ -65,6 +65,7 @@ export function ProfileSkeleton() {
   const styles = useStyles();
   return (
     <Column
+      accessible
       role="progressbar"
       aria-label="Loading"
       align="flex-start"

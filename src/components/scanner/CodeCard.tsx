@@ -53,7 +53,7 @@ function AiExplanation({ code }: { code: string }) {
   }
   if (text === undefined) {
     return (
-      <Column role="progressbar" aria-label={`Explaining ${code}`} gap="sm">
+      <Column accessible role="progressbar" aria-label={`Explaining ${code}`} gap="sm">
         <Skeleton height={14} />
         <Skeleton height={14} />
         <Skeleton height={14} width="60%" />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radius, size, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -22,6 +23,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!isLabelHidden && (

@@ -14,6 +14,7 @@ export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarPr
   const percent = Math.round(Math.min(1, progress) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -36,7 +36,7 @@ export function Skeleton({ height, width = '100%', borderRadius = radius.badge }
 /** The loading state of a list of rows with a round icon or avatar. */
 export function RowSkeletons({ count = 6 }: { count?: number }) {
   return (
-    <Column role="progressbar" aria-label="Loading" gap="lg">
+    <Column accessible role="progressbar" aria-label="Loading" gap="lg">
       {Array.from({ length: count }, (_, index) => (
         <Row key={index} gap="md">
           <Skeleton width={44} height={44} borderRadius={radius.round} />

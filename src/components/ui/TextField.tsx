@@ -51,6 +51,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           secureTextEntry={secureTextEntry && !isRevealed}
           style={[

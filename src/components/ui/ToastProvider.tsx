@@ -1,6 +1,8 @@
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../services/errorMessages';
 import { createThemedStyles, radius, size, spacing } from '../../theme';
 import { useRequiredContext } from '../../utils/context';
@@ -9,6 +11,8 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 5000;
+const BRIEF_TOAST_DURATION_MS = 2000;
+const BRIEF_MESSAGE_LENGTH = 30;
 /** Clears the tab bar and a screen's action bar. */
 const BOTTOM_OFFSET = 88;
 
@@ -32,6 +36,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const bottomInset = Math.max(
+    insets.bottom,
+    useKeyboardState(state => state.height),
+  );
+  useAnnouncement(toast?.message);
 
   const toasts = useMemo<Toasts>(
     () => ({
@@ -45,8 +54,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const isBrief = !toast.action && toast.message.length <= BRIEF_MESSAGE_LENGTH;
+    const timer = setTimeout(
+      () => setToast(null),
+      isBrief ? BRIEF_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -59,7 +71,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={toasts}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View role="status" style={[styles.toast, { bottom: bottomInset + BOTTOM_OFFSET }]}>
           <Column flex style={styles.message}>
             <Text variant="label" color="background">
               {toast.message}

@@ -1,6 +1,7 @@
 import { isAccessError } from '../../services/api/apiError';
 import { api, useGetClubQuery, type Club } from '../../services/api/generated/endpoints';
 import { useAppDispatch } from '../../store/hooks';
+import { useRefetchOnFocus } from '../useRefetchOnFocus';
 import { useServerEvent } from '../useServerEvent';
 
 interface ClubResult {
@@ -14,6 +15,7 @@ interface ClubResult {
 export function useClub(clubId: string): ClubResult {
   const dispatch = useAppDispatch();
   const { currentData: club, error, refetch } = useGetClubQuery({ clubId });
+  useRefetchOnFocus(refetch);
 
   useServerEvent('notification:new', ({ path }) => {
     if (path.startsWith(`clubs/${clubId}`)) {

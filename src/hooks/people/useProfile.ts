@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { isAccessError } from '../../services/api/apiError';
 import { useGetUserQuery, type Profile } from '../../services/api/generated/endpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { refetchActiveQueries } from '../../store/refetchActiveQueries';
+import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
 interface ProfileState {
   /** Undefined before the first response and after access was lost. */
@@ -17,12 +16,7 @@ export function useProfile(userId: string): ProfileState {
   const dispatch = useAppDispatch();
   const { currentData, error, refetch } = useGetUserQuery({ userId });
 
-  // The Profile tab stays mounted while other screens change its counts.
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  useRefetchOnFocus(refetch);
 
   function refreshProfile(): Promise<unknown> {
     dispatch(refetchActiveQueries());

@@ -39,7 +39,7 @@ export function CruiseScreen() {
           </Column>
         }
         skeleton={
-          <Column role="progressbar" aria-label="Loading" gap="sm">
+          <Column accessible role="progressbar" aria-label="Loading" gap="sm">
             <Skeleton height={PAST_CRUISE_HEIGHT} borderRadius={radius.card} />
             <Skeleton height={PAST_CRUISE_HEIGHT} borderRadius={radius.card} />
           </Column>

@@ -27,7 +27,7 @@ import { formatAge } from '../../utils/time';
 const IMAGE_HEIGHT = 108;
 
 const gridSkeleton = (
-  <Column role="progressbar" aria-label="Loading">
+  <Column accessible role="progressbar" aria-label="Loading">
     {[0, 1, 2].map(rowIndex => (
       <Row key={rowIndex}>
         {[0, 1].map(columnIndex => (
