@@ -2,7 +2,7 @@ import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { enterLegendarySpot, openCamera, saveLegendarySpot } from './support/spots';
 
-test('a repeated legendary spot earns 0 points and leaves the leaderboard score unchanged', async ({
+test('acceptance 8: a repeated legendary spot earns 0 points and leaves the leaderboard score unchanged', async ({
   openDevice,
 }) => {
   const device = await openDevice(await createAccount());

@@ -16,5 +16,5 @@ CREATE TABLE notifications (
   UNIQUE (user_id, path, kind, actor_id)
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
-CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
+CREATE INDEX ON notifications (user_id, created_at) WHERE NOT is_read;
 CREATE INDEX ON notifications (actor_id);

@@ -12,6 +12,10 @@ const LIST_CONDITIONS: Record<MyMeetsQuery['list'], string> = {
   history: `(host_id = $1 OR id = ANY (ARRAY(${JOINED_IDS})))`,
 };
 
+/** The bounds on status and start_at repeat the one on end_at, so that an index can skip past meets. */
+const IS_CURRENT = `end_at >= $2 AND status <> 'ended' AND start_at >= $2::timestamptz - interval '24 hours'`;
+const IS_PAST = '(is_cancelled OR end_at < $2)';
+
 export async function selectMyMeets(
   db: Queryable,
   userId: string,
@@ -24,13 +28,13 @@ export async function selectMyMeets(
     `SELECT ${buildMeetSummaryColumnsSql('$2')}
      FROM (SELECT * FROM meets
            WHERE ${LIST_CONDITIONS[query.list]}
-             AND (is_cancelled OR end_at < $2) = $3
+             AND ${isHistory ? IS_PAST : IS_CURRENT}
              AND ${buildMeetVisibilitySql('$1')}
-             AND ($4::timestamptz IS NULL OR (start_at, id) ${comparison} ($4, $5::uuid))
+             AND ($3::timestamptz IS NULL OR (start_at, id) ${comparison} ($3, $4::uuid))
            ORDER BY start_at ${direction}, id ${direction}
-           LIMIT $6) meets
+           LIMIT $5) meets
      ORDER BY start_at ${direction}, id ${direction}`,
-    [userId, now, isHistory, ...getPageParameters(query)],
+    [userId, now, ...getPageParameters(query)],
   );
   return createPage(rows, query, ({ startAt, id }) => ({ at: startAt, id }));
 }

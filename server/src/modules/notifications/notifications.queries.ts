@@ -71,6 +71,7 @@ export async function selectUnreadCount(
     `SELECT count(*) AS "unreadCount"
      FROM (SELECT FROM notifications
            WHERE user_id = $1 AND NOT is_read AND ${buildNotBlockedSql('$1', 'actor_id')}
+           ORDER BY created_at DESC
            LIMIT $2) unread`,
     [userId, MAX_UNREAD_COUNT],
   );
